@@ -1,0 +1,90 @@
+import { without } from "../world";
+import {
+  levelOf,
+  RINGER_SETTINGS,
+  targetRingerMode,
+  wantedLevel,
+} from "./levels";
+
+export function mark(sound, step, outcome) {
+  return { ...sound, progress: { ...sound.progress, [step]: outcome } };
+}
+
+function see(sound, setting, level) {
+  return { ...sound, seen: { ...sound.seen, [setting]: level } };
+}
+
+function settle(sound, setting) {
+  return {
+    ...mark(sound, setting, "done"),
+    owed: without(sound.owed, setting),
+  };
+}
+
+export function isOpen(sound, setting) {
+  return sound.profile
+    ? sound.progress[setting] !== "done"
+    : setting in sound.owed;
+}
+
+// The ring volume can be set only while the ringer is normal: so after the
+// mode on the way to normal, and before it on the way to vibrate.
+export function openSettings(sound, { audioOutput }) {
+  const ringer =
+    targetRingerMode(sound) === "normal"
+      ? ["ringerMode", "ringerStep"]
+      : ["ringerStep", "ringerMode"];
+  return [...ringer, audioOutput].filter((setting) => isOpen(sound, setting));
+}
+
+// A level enters the snapshot the first time that it can be read, and stays.
+function remember(sound, setting, level) {
+  if (!sound.snapshot) return sound;
+  const levels = { [setting]: level, ...sound.snapshot.levels };
+  return { ...sound, snapshot: { ...sound.snapshot, levels } };
+}
+
+function wasChangedByHand(sound, setting, level) {
+  const isRetry = setting in sound.progress;
+  return isRetry && setting in sound.seen && sound.seen[setting] !== level;
+}
+
+function passOverHidden(sound, setting, phone) {
+  if (!RINGER_SETTINGS.includes(setting)) return sound;
+  if (!phone.dndOn) {
+    // The ring volume is hidden by the mode, and matters only if that will change.
+    return sound.progress.ringerMode === "failed"
+      ? sound
+      : settle(sound, setting);
+  }
+  const isOurDnd = sound.dndRuleOnAt !== null;
+  if (isOurDnd) return sound;
+  // Under our own rule, the end of the user's Do Not Disturb cannot be seen.
+  return sound.profile?.dndRule
+    ? settle(sound, setting)
+    : mark(sound, setting, "waiting");
+}
+
+// Returns the level to write, if any, and the state to save before writing it.
+export function planWrite(sound, setting, phone) {
+  const present = levelOf(setting, phone);
+  if (present === null) {
+    return { sound: passOverHidden(sound, setting, phone), level: null };
+  }
+  const next = remember(sound, setting, present);
+  const level = wantedLevel(next, setting, phone) ?? present;
+  if (level === present || wasChangedByHand(next, setting, present)) {
+    return { sound: settle(see(next, setting, present), setting), level: null };
+  }
+  // If the process dies mid-write, the result must not pass for the user's doing.
+  return { sound: { ...next, seen: without(next.seen, setting) }, level };
+}
+
+export function checkWrite(sound, setting, level, phone) {
+  const present = levelOf(setting, phone);
+  if (present === null) return sound;
+  const next = see(sound, setting, present);
+  return present === level
+    ? settle(next, setting)
+    : mark(next, setting, "failed");
+}

@@ -1,0 +1,36 @@
+// Everything that the monitor saves. A rule takes a world and the phone's
+// present facts, and returns the next world.
+export const EMPTY_WORLD = {
+  zones: [],
+  // By zone id. A zone that the phone is nowhere near has no visit.
+  visits: {},
+  alarms: [],
+  latestFix: null,
+  // The last few good fixes, kept only while an alarm is armed.
+  track: [],
+  fixAskedAt: null,
+  sound: null,
+  pause: null,
+  plannedCall: null,
+  call: null,
+  trialAlarm: null,
+  health: null,
+  // What has happened since the last save, on its way to the activity log.
+  events: [],
+};
+
+export function withEvent(world, event) {
+  return { ...world, events: [...world.events, event] };
+}
+
+export function without(object, ...keys) {
+  return Object.fromEntries(
+    Object.entries(object).filter(([key]) => !keys.includes(key)),
+  );
+}
+
+export function upsert(records, record) {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((other) => (other.id === record.id ? record : other))
+    : [...records, record];
+}
