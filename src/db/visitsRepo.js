@@ -1,0 +1,14 @@
+import { defineTable, FLAG, PLAIN, TIME } from "./table";
+
+export default defineTable("visits", {
+  zoneId: PLAIN,
+  inside: FLAG,
+  source: PLAIN,
+  enteredAt: TIME,
+  activeSince: TIME,
+  passingSince: TIME,
+  leavingSince: TIME,
+  wifiLostAt: TIME,
+  saveMeFireAt: TIME,
+  saveMeFired: FLAG,
+});
