@@ -1,0 +1,74 @@
+import {
+  LATITUDE,
+  LONGITUDE,
+  MAX_ALARMS,
+  MAX_ZONES,
+  VOLUME_PERCENT,
+} from "~/rules/limits";
+
+const MAX_SECONDS = 366 * 24 * 60 * 60;
+
+const object = (properties, required = []) => ({
+  type: "object",
+  properties,
+  required,
+  additionalProperties: false,
+});
+const list = (items, limits) => ({ type: "array", items, ...limits });
+
+const seconds = { type: "number", minimum: 0, maximum: MAX_SECONDS };
+const percent = { type: "number", ...VOLUME_PERCENT };
+const text = { type: "string", minLength: 1 };
+const flag = { type: "boolean" };
+
+const POSITION_FIELDS = ["lat", "lng", "accuracy"];
+const position = {
+  lat: { type: "number", ...LATITUDE },
+  lng: { type: "number", ...LONGITUDE },
+  accuracy: { type: "number", minimum: 0 },
+  speed: { type: "number", minimum: 0, nullable: true },
+};
+
+const step = object(
+  {
+    t: seconds,
+    position: { ...object(position, POSITION_FIELDS), nullable: true },
+    fix: object({ ...position, takenAt: { type: "number" } }, POSITION_FIELDS),
+    wifi: { ...text, nullable: true },
+    battery: object({ percent, charging: flag }, ["percent"]),
+    sound: object({
+      ringerMode: { enum: ["normal", "vibrate", "silent"] },
+      ringerVol: percent,
+      mediaVol: percent,
+      dnd: flag,
+    }),
+    call: text,
+    press: { enum: ["stop", "snooze"] },
+    restart: { enum: ["process", "phone"] },
+  },
+  ["t"],
+);
+
+export const traceRowSchema = object({ t: { type: "number" }, ...position }, [
+  "t",
+  ...POSITION_FIELDS,
+]);
+
+// Zones and alarms are checked by the editors' own rules when they are saved.
+export const scenarioSchema = object(
+  {
+    zones: list({ type: "object" }, { maxItems: MAX_ZONES }),
+    alarms: list({ type: "object" }, { maxItems: MAX_ALARMS }),
+    vips: list({
+      ...object({ displayName: text, numbers: list(text) }, [
+        "displayName",
+        "numbers",
+      ]),
+      additionalProperties: true,
+    }),
+    trace: text,
+    steps: list({ ...step, minProperties: 2 }),
+    until: seconds,
+  },
+  ["until"],
+);
