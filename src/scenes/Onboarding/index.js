@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { ProgressBar, useTheme } from "react-native-paper";
+
+import { useDevice, useSettings, useWords } from "~/stores";
+
+import PermissionStep from "./PermissionStep";
+import ReliabilityStep from "./ReliabilityStep";
+import WelcomeStep from "./WelcomeStep";
+
+function stepsFor({ canControlSound, runsOwnService }) {
+  return [
+    { Step: WelcomeStep },
+    { Step: PermissionStep, name: "location", icon: "map-marker" },
+    {
+      Step: PermissionStep,
+      name: "backgroundLocation",
+      icon: "map-marker-path",
+    },
+    { Step: PermissionStep, name: "notifications", icon: "bell-ring" },
+    canControlSound && {
+      Step: PermissionStep,
+      name: "dnd",
+      icon: "minus-circle",
+    },
+    { Step: PermissionStep, name: "contacts", icon: "account-star" },
+    runsOwnService && { Step: ReliabilityStep },
+  ].filter(Boolean);
+}
+
+export default function Onboarding() {
+  const { t } = useWords();
+  const { colors, dark } = useTheme();
+  const steps = stepsFor(useDevice().abilities);
+  const change = useSettings((settings) => settings.change);
+  const [index, setIndex] = useState(0);
+  const { Step, ...stepProps } = steps[index];
+
+  const next = () =>
+    index + 1 < steps.length
+      ? setIndex(index + 1)
+      : change({ onboardingDone: true });
+
+  return (
+    <>
+      <View>
+        <ProgressBar
+          progress={(index + 1) / steps.length}
+          color={dark ? colors.primary : colors.inversePrimary}
+          aria-label={t("onboarding.progress", {
+            step: index + 1,
+            steps: steps.length,
+          })}
+        />
+      </View>
+      <Step key={index} {...stepProps} onNext={next} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import Card from "~/components/Card";
+import Hint from "~/components/Hint";
+import FormText from "~/containers/FormText";
+import { useWords } from "~/stores";
+
+export default function SaveMeFields() {
+  const { t } = useWords();
+  return (
+    <Card title={t("zoneEditor.callTitle")}>
+      <Hint>{t("zoneEditor.callText")}</Hint>
+      <FormText
+        name="saveMeMinutes"
+        label={t("zoneEditor.minutes")}
+        keyboardType="number-pad"
+      />
+      <FormText
+        name="fakeCallerName"
+        label={t("call.callerName")}
+        autoCapitalize="words"
+      />
+      <FormText name="fakeCallerLabel" label={t("call.callerLabel")} />
+    </Card>
+  );
+}

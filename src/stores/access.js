@@ -1,0 +1,24 @@
+import { createStore } from "zustand";
+
+export default function createAccessStore({ device, monitor, attempt }) {
+  // Whatever the user chose there may change what the monitor can do.
+  const visit = (open) =>
+    attempt("failed.open", async () => {
+      await open();
+      await monitor.wake({ promptsFix: true });
+    });
+
+  return createStore((set) => ({
+    access: {},
+    read: async () => ({ access: await device.access.read() }),
+    // Resolves to the access as it stands after the user has answered.
+    async request(name) {
+      await visit(() => device.access.request(name));
+      const access = await device.access.read();
+      set({ access });
+      return access;
+    },
+    openSettings: (name) => visit(() => device.access.openSettings(name)),
+    openAutoStart: () => visit(device.maker.openAutoStart),
+  }));
+}
