@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+
+import MoveControls from "./MoveControls";
+import Readout from "./Readout";
+import SoundControls from "./SoundControls";
+import SystemControls from "./SystemControls";
+
+export default function Panel({ simulation }) {
+  const { phone, act, process, lastOpened } = useStore(simulation);
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <Readout phone={phone} act={act} lastOpened={lastOpened} />
+      <MoveControls phone={phone} act={act} monitor={process.monitor} />
+      <SoundControls phone={phone} act={act} />
+      <SystemControls phone={phone} act={act} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 14, padding: 16 },
+});
