@@ -22,7 +22,6 @@ const IMAGES = {
   icon: { pixels: 1024, span: 144, ground: TEAL, waves: color.teal[2] },
   "adaptive-icon": { pixels: 1024, span: 204, waves: color.teal[2] },
   "monochrome-icon": { pixels: 1024, span: 204, waves: "white" },
-  "notification-icon": { pixels: 96, span: 112, waves: "white" },
   splash: { pixels: 1024, span: 144, waves: color.teal[2] },
 };
 

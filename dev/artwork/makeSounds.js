@@ -3,7 +3,8 @@ import path from "path";
 
 import { WaveFile } from "wavefile";
 
-const FOLDER = path.join(__dirname, "../../src/assets/sounds");
+// Android reads the folder above this one as resources, hence the name.
+const FOLDER = path.join(__dirname, "../../src/assets/sounds/raw");
 const SAMPLES_PER_SECOND = 16000;
 const LOUDEST_SAMPLE = 31000;
 
