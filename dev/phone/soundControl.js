@@ -55,10 +55,10 @@ export default function createSoundControl(state) {
       state.dndRule = null;
     },
 
-    async playAlarm(sound, length) {
+    async playAlarm(sound, { volume, length }) {
       if (!isHeeded()) return;
       state.savedAlarmStep ??= state.alarmStep;
-      state.alarmStep = VOLUME_STEPS;
+      state.alarmStep = (VOLUME_STEPS * volume) / 100;
       state.player = { sound, output: "speaker", endsAt: state.now + length };
     },
 

@@ -1,4 +1,4 @@
-import { ringingAlert } from "~/rules/alert";
+import { playbackFor, ringingAlert } from "~/rules/alert";
 
 import { keepInStep } from "./keepInStep";
 import { alertNotification } from "./notifications";
@@ -7,17 +7,16 @@ import { alertNotification } from "./notifications";
 export default async function matchAlert(wake) {
   const { device, journal, facts, words } = wake;
   const alert = ringingAlert(journal.world);
+  const playback = playbackFor(journal.world, facts);
 
-  // A siren in the middle of a real call would go straight into an ear.
-  const playing = alert && {
-    sound: facts.inCall ? "vibration" : alert.sound,
-    endsAt: alert.endsAt,
-  };
-  await keepInStep(wake, "player", playing, () =>
-    playing
-      ? device.sound.playAlarm(playing.sound, playing.endsAt - facts.now)
-      : device.sound.stopAlarm(),
-  );
+  await keepInStep(wake, "player", playback, () => {
+    if (!playback) return device.sound.stopAlarm();
+    const { sound, volume, endsAt } = playback;
+    return device.sound.playAlarm(sound, {
+      volume,
+      length: endsAt - facts.now,
+    });
+  });
 
   await keepInStep(wake, "alert", alert, () =>
     alert

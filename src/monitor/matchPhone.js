@@ -1,3 +1,4 @@
+import { canTakeFixes } from "~/rules/access";
 import { comingAlert } from "~/rules/alert";
 import { nextCheckAt } from "~/rules/deadlines";
 import { geofencesFor } from "~/rules/geofences";
@@ -11,12 +12,16 @@ import matchSound from "./matchSound";
 import { alertNotification, statusNotification } from "./notifications";
 import { starVips } from "./vips";
 
-function matchService(wake) {
-  const { device, journal, words } = wake;
+async function matchService(wake) {
+  const { device, journal, facts, words } = wake;
+  if (!facts.runsOwnService) return;
+
+  const usesLocation =
+    canTakeFixes(facts.access) && facts.access.backgroundLocation;
   const status = needsService(journal.world)
-    ? statusNotification(journal.world, words)
+    ? { ...statusNotification(journal.world, words), usesLocation }
     : null;
-  return keepInStep(wake, "service", status, () =>
+  await keepInStep(wake, "service", status, () =>
     status ? device.background.start(status) : device.background.stop(),
   );
 }

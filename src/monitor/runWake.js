@@ -6,8 +6,12 @@ import readFacts from "./readFacts";
 
 // Read, decide, save, then act. If the process dies after any step, the next
 // wake finishes the job.
-export default async function runWake(context, { commands = [], ...input }) {
+export default async function runWake(
+  context,
+  { commands = [], failure, ...input },
+) {
   const { device, faults } = context;
+  if (failure) faults.record(failure.part, failure.error);
   const journal = await openJournal(context);
   const facts = await readFacts(context);
   const presses = await faults.attempt("buttons", device.presses.read, []);

@@ -1,7 +1,7 @@
 import { nextRing, travelOf } from "./arrival";
 import { distanceM, nearestPassM } from "./geo";
 import { isClearOf } from "./presence";
-import { MINUTE } from "./time";
+import { MINUTE, SECOND } from "./time";
 import { upsert, withEvent } from "./world";
 
 export const ALARM_SOUNDS = ["siren", "bell", "beep"];
@@ -12,6 +12,7 @@ export const ALARM_DEFAULTS = {
   ringEarly: true,
 };
 
+export const PREVIEW_LENGTH = 3 * SECOND;
 export const SNOOZE = MINUTE;
 // Nobody is coming to stop it, and the battery should survive.
 export const ALARM_RING = 10 * MINUTE;

@@ -3,6 +3,9 @@ import { nextRing, travelOf } from "./arrival";
 import { callEndsAt, pendingCalls } from "./calls";
 import { isTrialSounding, TRIAL_ALARM_ID, TRIAL_RING } from "./trialAlarm";
 
+// A call at full blast would not pass for an ordinary one.
+const VOLUME_PERCENT = { alarm: 100, call: 80 };
+
 const TRIAL_ALERT = {
   kind: "alarm",
   id: TRIAL_ALARM_ID,
@@ -50,6 +53,19 @@ export function presentAlert(world) {
 export function ringingAlert(world) {
   const alert = presentAlert(world);
   return alert?.answeredAt ? null : alert;
+}
+
+// What the app's own player should be doing, if anything.
+export function playbackFor(world, { inCall, inFront, canControlSound }) {
+  const alert = ringingAlert(world);
+  // Out of view, an iPhone lets only notifications make a sound.
+  if (!alert || !(canControlSound || inFront)) return null;
+  return {
+    // A siren in the middle of a real call would go straight into an ear.
+    sound: inCall ? "vibration" : alert.sound,
+    volume: VOLUME_PERCENT[alert.kind],
+    endsAt: alert.endsAt,
+  };
 }
 
 function comingAlarm(alarm, travel) {
