@@ -20,10 +20,16 @@ const SINGLE = { intervalS: 0, accuracy: "high" };
 const PATIENCE = 4 * SECOND;
 // Android's fixes may come a little early, and must not be thinned out for it.
 const SHORTEST_SHARE_OF_INTERVAL = 0.8;
-const NO_SIGNAL_CODES = [
+// No signal and no permission, as Android and then iOS name them. Neither is a
+// fault: the rules read the permission for themselves.
+const NO_FIX_CODES = [
   "ERR_CURRENT_LOCATION_IS_UNAVAILABLE",
+  "ERR_LOCATION_UNAUTHORIZED",
   "ERR_LOCATION_UNAVAILABLE",
+  "ERR_DENIED_FOREGROUND_LOCATION_PERMISSION",
 ];
+// What iOS tells a polling task while it has no signal. It keeps trying.
+const LOCATION_UNKNOWN = 0;
 // Vaguer than any rule accepts.
 const UNKNOWN_ACCURACY_M = 10000;
 
@@ -55,7 +61,7 @@ async function takeFix() {
   try {
     return toFix(await Location.getCurrentPositionAsync(toOptions(SINGLE)));
   } catch (error) {
-    if (NO_SIGNAL_CODES.includes(error.code)) return null;
+    if (NO_FIX_CODES.includes(error.code)) return null;
     throw error;
   }
 }
@@ -123,6 +129,11 @@ export default function createLocation(wake, { stayAwake }) {
 
   const reportFailure = (error) => wake({ failure: { part: "fix", error } });
 
+  async function receivePoll({ data, error }) {
+    if (!error) await deliverPolled(data.locations.map(toFix));
+    else if (error.code !== LOCATION_UNKNOWN) await reportFailure(error);
+  }
+
   return {
     location: {
       setSampling,
@@ -130,6 +141,8 @@ export default function createLocation(wake, { stayAwake }) {
       follow,
       // The monitor does not wait: the fix comes back as a wake of its own.
       async requestFix() {
+        // Out of view iOS may never answer, so the next polled fix is let through.
+        lastPolledAt = 0;
         takeFix().then(deliverSingle, reportFailure);
       },
       current: () =>
@@ -139,8 +152,7 @@ export default function createLocation(wake, { stayAwake }) {
         ]),
     },
     locationTasks: {
-      [POLLING_TASK]: ({ data, error }) =>
-        error ? reportFailure(error) : deliverPolled(data.locations.map(toFix)),
+      [POLLING_TASK]: receivePoll,
       // A crossing is only a reason to look, because the system reports it minutes late.
       [GEOFENCE_TASK]: ({ error }) =>
         error
