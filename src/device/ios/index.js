@@ -3,6 +3,7 @@ import { Linking } from "react-native";
 
 import createNotifications from "./notifications";
 import createPlayer from "./player";
+import createPresses from "./presses";
 
 // Android's switches, which an iPhone does not have and so never lacks.
 const NOT_NEEDED = {
@@ -32,7 +33,7 @@ function createTimer(wake) {
 }
 
 export default function createIos(wake) {
-  const { scheduleAlert, ...notificationParts } = createNotifications(wake);
+  const { scheduleAlert, ...notificationParts } = createNotifications();
   const wakeToRingAt = createTimer(wake);
 
   return {
@@ -57,6 +58,7 @@ export default function createIos(wake) {
           return scheduleAlert(alert);
         },
       },
+      presses: createPresses(wake),
       processMemory: new Map(),
       sound: createPlayer(),
       system: { read: () => ASSUMED_SYSTEM },

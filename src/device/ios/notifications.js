@@ -4,16 +4,20 @@ import isEqual from "fast-deep-equal";
 import { SECOND } from "~/rules/time";
 
 // A notification sounds once, so an alert is a run of them, one to a ring.
-const RING_DELAYS = [1, 6, 11, 16, 21, 26, 31, 36, 41].map(
-  (seconds) => seconds * SECOND,
-);
+// iOS holds 64 for an app, and two runs can be waiting at once.
+const MOST_RINGS = 30;
+const RINGS = { alarm: MOST_RINGS, call: 9 };
+const RING_GAP = 5 * SECOND;
 // Gives a running app time to ring by itself and withdraw the scheduled run.
 const HEAD_START = 2 * SECOND;
 
-async function withdrawRun(run) {
-  for (const delay of RING_DELAYS) {
-    await Notifications.cancelScheduledNotificationAsync(`${run}-${delay}`);
-    await Notifications.dismissNotificationAsync(`${run}-${delay}`);
+const idsOf = (run) =>
+  Array.from({ length: MOST_RINGS }, (_, ring) => `${run}-${ring}`);
+
+async function withdraw(ids) {
+  for (const id of ids) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
   }
 }
 
@@ -33,9 +37,11 @@ async function scheduleRun(run, { title, body, kind, sound, buttons }, from) {
     interruptionLevel: "timeSensitive",
     data: { buttons },
   };
-  for (const delay of RING_DELAYS) {
+  const ids = idsOf(run);
+  for (const [ring, identifier] of ids.slice(0, RINGS[kind]).entries()) {
+    const delay = SECOND + ring * RING_GAP;
     await Notifications.scheduleNotificationAsync({
-      identifier: `${run}-${delay}`,
+      identifier,
       content,
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
@@ -43,10 +49,11 @@ async function scheduleRun(run, { title, body, kind, sound, buttons }, from) {
       },
     });
   }
+  // What is left of a longer run that this one replaces.
+  await withdraw(ids.slice(RINGS[kind]));
 }
 
-export default function createNotifications(wake) {
-  const presses = [];
+export default function createNotifications() {
   let scheduled;
 
   // An app that is in view shows and plays an alert itself.
@@ -62,27 +69,17 @@ export default function createNotifications(wake) {
     },
   });
 
-  Notifications.addNotificationResponseReceivedListener(
-    ({ actionIdentifier, notification }) => {
-      const buttons = notification.request.content.data?.buttons ?? [];
-      presses.push(
-        ...buttons.filter(({ command }) => command === actionIdentifier),
-      );
-      wake();
-    },
-  );
-
   return {
     async scheduleAlert(alert) {
       if (isEqual(alert, scheduled)) return;
       await (alert
         ? scheduleRun("coming", alert, alert.at + HEAD_START)
-        : withdrawRun("coming"));
+        : withdraw(idsOf("coming")));
       scheduled = alert;
     },
     alerts: {
       show: (alert) => scheduleRun("ringing", alert, Date.now()),
-      dismiss: () => withdrawRun("ringing"),
+      dismiss: () => withdraw(idsOf("ringing")),
     },
     notices: {
       post: ({ id, title, body, urgent }) =>
@@ -97,10 +94,6 @@ export default function createNotifications(wake) {
           trigger: null,
         }),
       clear: (id) => Notifications.dismissNotificationAsync(id),
-    },
-    presses: {
-      read: () => [...presses],
-      clear: (count) => presses.splice(0, count),
     },
   };
 }
