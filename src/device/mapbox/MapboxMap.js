@@ -65,6 +65,13 @@ export default function MapboxMap({
     camera.current?.setCamera({ ...toCamera(focus), animationDuration: 400 });
   }, [focus]);
 
+  function reportBounds({ properties: { bounds } }) {
+    onBoundsChange({
+      southWest: toPlace(bounds.sw),
+      northEast: toPlace(bounds.ne),
+    });
+  }
+
   return (
     <MapView
       // A change of style starts the map afresh.
@@ -83,14 +90,9 @@ export default function MapboxMap({
       onLongPress={({ geometry }) =>
         onLongPress?.(toPlace(geometry.coordinates))
       }
-      onCameraChanged={
-        onBoundsChange &&
-        (({ properties: { bounds } }) =>
-          onBoundsChange({
-            southWest: toPlace(bounds.sw),
-            northEast: toPlace(bounds.ne),
-          }))
-      }
+      onCameraChanged={onBoundsChange && reportBounds}
+      // For the first view, which may be set before anything listens.
+      onMapIdle={onBoundsChange && reportBounds}
     >
       {!isBlank && (
         <StyleImport
