@@ -21,16 +21,10 @@ export function toClockTime(minutes) {
 // The stretch of a zone's hours that is running now, or else the next one.
 // An overnight stretch belongs to the day on which it starts.
 function comingStretch(hours, { now, timeZone }) {
-  const today = DateTime.fromMillis(now, { zone: timeZone });
+  // Counted from midnight, so that a time in a repeated hour is always its first.
+  const today = DateTime.fromMillis(now, { zone: timeZone }).startOf("day");
   const instant = (daysAhead, minutes) =>
-    today
-      .set({
-        day: today.day + daysAhead,
-        ...toClockTime(minutes),
-        second: 0,
-        millisecond: 0,
-      })
-      .toMillis();
+    today.plus({ days: daysAhead }).set(toClockTime(minutes)).toMillis();
 
   for (let daysAhead = -1; daysAhead <= 7; daysAhead += 1) {
     const weekday = WEEKDAYS.at((today.weekday - 1 + daysAhead) % 7);
