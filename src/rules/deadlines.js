@@ -4,7 +4,7 @@ import { visitFixTimes } from "./fixRequests";
 import { nextHoursChange } from "./hours";
 import { visitOf, WIFI_GRACE, zonesInside } from "./presence";
 import { FINAL_COUNTDOWN } from "./sampling";
-import { failedSteps } from "./sound/outcome";
+import { failedSteps, hasSoundWork } from "./sound/outcome";
 import { MINUTE, SECOND } from "./time";
 
 // Nothing announces the start or end of a real call, so alerts look for it.
@@ -30,7 +30,10 @@ export function nextCheckAt(world, facts, hasFaults) {
   const watchesLine =
     ringingAlert(world) ||
     pendingCalls(world).some(({ dueAt }) => dueAt <= now);
-  const mustRetry = hasFaults || failedSteps(world.sound).length > 0;
+  const waitsForCallToEnd =
+    facts.inCall && hasSoundWork(world.sound, { ...facts, inCall: false });
+  const mustRetry =
+    hasFaults || waitsForCallToEnd || failedSteps(world.sound).length > 0;
 
   const times = [
     ...visitFixTimes(world),

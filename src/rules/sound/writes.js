@@ -29,12 +29,14 @@ export function isOpen(sound, setting) {
 
 // The ring volume can be set only while the ringer is normal: so after the
 // mode on the way to normal, and before it on the way to vibrate.
-export function openSettings(sound, { audioOutput }) {
+export function openSettings(sound, { audioOutput, inCall }) {
   const ringer =
     targetRingerMode(sound) === "normal"
       ? ["ringerMode", "ringerStep"]
       : ["ringerStep", "ringerMode"];
-  return [...ringer, audioOutput].filter((setting) => isOpen(sound, setting));
+  // During a call the media level may be the earpiece's, so media waits.
+  const media = inCall ? [] : [audioOutput];
+  return [...ringer, ...media].filter((setting) => isOpen(sound, setting));
 }
 
 // A level enters the snapshot the first time that it can be read, and stays.
