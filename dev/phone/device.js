@@ -1,3 +1,5 @@
+import { without } from "~/rules/world";
+
 import { createAccess, readWifi } from "./access";
 import createBackgroundParts from "./background";
 import { createStars, REGION } from "./contacts";
@@ -5,10 +7,20 @@ import { createLocation } from "./location";
 import createSoundControl from "./soundControl";
 import { version } from "../../package.json";
 
-const ABILITIES = {
-  android: { canControlSound: true, runsOwnService: true, geofenceLimit: 100 },
-  ios: { canControlSound: false, runsOwnService: false, geofenceLimit: 20 },
-};
+// What is left on an iPhone, so that a call to anything else fails here too.
+function asIphone(device) {
+  const { playAlarm, previewAlarm, stopAlarm } = device.sound;
+  return {
+    ...without(device, "maker", "stars"),
+    abilities: {
+      canControlSound: false,
+      runsOwnService: false,
+      geofenceLimit: 20,
+    },
+    background: without(device.background, "start", "stop"),
+    sound: { playAlarm, previewAlarm, stopAlarm },
+  };
+}
 
 function createOfflineMaps(state) {
   return {
@@ -27,8 +39,12 @@ function createOfflineMaps(state) {
 // The simulated phone as the app sees it. `user` stands in for the person who
 // holds it, and `observe` reports a value now and whenever it changes.
 export default function createDevice(state, { user, observe, onWake }) {
-  return {
-    abilities: ABILITIES[state.platform],
+  const device = {
+    abilities: {
+      canControlSound: true,
+      runsOwnService: true,
+      geofenceLimit: 100,
+    },
     onWake,
     clock: { now: () => state.now, timeZone: () => state.timeZone },
     locale: {
@@ -74,4 +90,5 @@ export default function createDevice(state, { user, observe, onWake }) {
     offlineMaps: createOfflineMaps(state),
     ...createBackgroundParts(state),
   };
+  return state.platform === "ios" ? asIphone(device) : device;
 }

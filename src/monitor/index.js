@@ -13,7 +13,7 @@ export default function createMonitor(device) {
   const context = {
     device,
     db: null,
-    faults: createFaults(),
+    faults: createFaults(device.clock),
     words: createWords(device),
   };
   const listeners = new Set();

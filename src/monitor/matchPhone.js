@@ -36,8 +36,8 @@ function matchStars(wake) {
   return keepInStep(wake, "stars", zoneId, () => zoneId && starVips(wake));
 }
 
-async function matchLocation(wake, asksForFix) {
-  const { device, faults, journal, facts } = wake;
+async function matchLocation(wake) {
+  const { device, faults, journal, facts, asksForFix } = wake;
   const { setSampling, setGeofences, requestFix } = device.location;
   await keepInStep(
     wake,
@@ -67,12 +67,12 @@ async function setDeadlines({ device, faults, journal, facts, words }) {
 }
 
 // Makes the phone match the saved world.
-export default async function matchPhone(wake, { asksForFix, pressCount }) {
-  const { device, faults, journal } = wake;
-  if (pressCount > 0) {
+export default async function matchPhone(wake) {
+  const { device, faults, journal, presses, failure } = wake;
+  if (presses.length > 0) {
     // A button silences the player by itself, whatever was decided since.
     forgetStep(device, "player");
-    await faults.attempt("buttons", () => device.presses.clear(pressCount));
+    await faults.attempt("buttons", () => device.presses.clear(presses.length));
   }
 
   // First, because Android ignores sound calls from an app with no service.
@@ -81,10 +81,15 @@ export default async function matchPhone(wake, { asksForFix, pressCount }) {
   await faults.attempt("sound", () => matchSound(wake));
   await journal.save();
   await matchStars(wake);
-  await matchLocation(wake, asksForFix);
+  await matchLocation(wake);
   await matchNotices(wake);
   // Again, because a finished restore may have left nothing to run it for.
   await matchService(wake);
+  if (failure) {
+    // The phone has reported that something it accepted failed later. The next wake redoes it.
+    faults.record(failure.part, failure.error);
+    forgetStep(device, failure.part);
+  }
   await setDeadlines(wake);
   await journal.save();
 }

@@ -32,18 +32,21 @@ function runRules(world, facts) {
   return RULES.reduce((next, rule) => rule(next, facts), world);
 }
 
-// Works out what should now be true. `wake` holds what has just come in.
+// Works out what should now be true.
 export default function decide(
   saved,
   facts,
-  { fixes = [], commands = [], promptsFix = false },
+  { fixes = [], presses = [], commands = [], promptsFix = false },
 ) {
   // After the clock is set back, saved fixes would outdate every new one.
   const clockWentBack =
     saved.health !== null && facts.now < saved.health.checkedAt;
   let world = clockWentBack ? forgetFixes(saved) : saved;
 
-  for (const command of commands) world = runCommand(world, facts, command);
+  // An iPhone rings a scheduled alert by itself, so a press may be ahead of the rules.
+  if (presses.length > 0) world = runRules(world, facts);
+  for (const command of [...presses, ...commands])
+    world = runCommand(world, facts, command);
 
   if (fixes.length === 0) world = runRules(world, facts);
   for (const fix of fixes)
