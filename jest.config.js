@@ -1,12 +1,46 @@
-module.exports = {
-  preset: "jest-expo/android",
-  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+const failOnWarnings = "<rootDir>/test/support/failOnWarnings.js";
+
+const onPhone = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  setupFilesAfterEnv: [
+    failOnWarnings,
+    "<rootDir>/test/support/mockNativeViews.js",
+  ],
+  // As Metro does. In the prebuilt copy, its callbacks are not made into worklets.
+  moduleNameMapper: {
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transformIgnorePatterns: [
     "/node_modules/(?!(@?react-native|@?expo|jest-expo|@react-navigation|color))",
     "/node_modules/@react-native/babel-preset/",
   ],
+};
+
+module.exports = {
   // The first screen test of a cold run waits for React Native to compile.
   testTimeout: 90000,
+  projects: [
+    {
+      displayName: "Node",
+      testMatch: [
+        "<rootDir>/{src,dev}/**/*.test.js",
+        "<rootDir>/test/{monitor,faults,config}/*.test.js",
+      ],
+      setupFilesAfterEnv: [failOnWarnings],
+    },
+    {
+      ...onPhone,
+      preset: "jest-expo/android",
+      testMatch: [
+        "<rootDir>/test/screens/*.test.js",
+        "<rootDir>/test/device/!(ios).test.js",
+      ],
+    },
+    {
+      ...onPhone,
+      preset: "jest-expo/ios",
+      testMatch: ["<rootDir>/test/device/ios.test.js"],
+    },
+  ],
 };

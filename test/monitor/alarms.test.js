@@ -1,0 +1,275 @@
+import { distanceM, fromOffset } from "~/rules/geo";
+import { HOUR, MINUTE, SECOND } from "~/rules/time";
+
+import { metresFrom, movedTo, stop, work } from "../support/places";
+import startApp from "../support/startApp";
+
+const before = (metres) => metresFrom(stop, -metres);
+const past = (metres) => metresFrom(stop, metres);
+
+async function startRideAt(place, alarm = stop, options) {
+  const app = await startApp({ alarms: [alarm], ...options });
+  app.phone.setPosition(place);
+  return app;
+}
+
+async function startRinging(options) {
+  const app = await startRideAt(before(300), stop, options);
+  await app.phone.wait(0);
+  return app;
+}
+
+describe("on a fast train", () => {
+  const rides = [200, 300].flatMap((kmh) =>
+    [0, 7, 14, 22, 29, 37, 44, 52, 59].map((phaseS) => ({ kmh, phaseS })),
+  );
+
+  test.each(rides)(
+    "at $kmh km/h and $phaseS s out of step, it rings a minute before a stop that it runs through",
+    async ({ kmh, phaseS }) => {
+      const speed = kmh / 3.6;
+      const { phone } = await startRideAt(before(50000 + phaseS * speed));
+
+      await phone.rideTo(past(20000), speed);
+
+      expect(phone.state.position.lat).toBeLessThanOrEqual(
+        before(60 * speed).lat,
+      );
+      expect(phone.state.position.lat).toBeGreaterThan(before(120 * speed).lat);
+    },
+  );
+
+  test("armed only two minutes out, it still rings a minute before", async () => {
+    const speed = 300 / 3.6;
+    const { phone } = await startRideAt(before(120 * speed));
+
+    await phone.rideTo(past(20000), speed);
+
+    expect(phone.state.position.lat).toBeLessThanOrEqual(
+      before(60 * speed).lat,
+    );
+  });
+
+  test("it rings when the path between two fixes crossed the circle", async () => {
+    const { phone } = await startApp({ alarms: [stop] });
+    await phone.deliverFix(before(1500));
+    await phone.wait(MINUTE);
+
+    await phone.deliverFix(past(1500));
+
+    expect(phone.state.alert.body).toMatch(/may have just passed/);
+  });
+
+  test("with early ringing off, it rings only inside the radius", async () => {
+    const { phone } = await startRideAt(before(8000), {
+      ...stop,
+      ringEarly: false,
+    });
+
+    await phone.rideTo(stop, 20);
+
+    expect(phone.playing).not.toBeNull();
+    expect(distanceM(phone.state.position, stop)).toBeLessThanOrEqual(500);
+  });
+});
+
+describe("when the signal ends", () => {
+  test("4 km out at 15 m/s, it rings before arrival and says that it is an estimate", async () => {
+    const { phone } = await startRideAt(before(12000));
+    await phone.rideTo(before(4000), 15);
+
+    phone.setPosition(null);
+    await phone.wait((4000 / 15 - 60) * SECOND);
+
+    expect(phone.state.alert.body).toMatch(/This is an estimate/);
+  });
+
+  test("at a desk 2 km from the stop, an hour passes with no ring", async () => {
+    const { phone, log } = await startRideAt(before(2000));
+    await phone.wait(2 * MINUTE);
+
+    phone.setPosition(null);
+    await phone.wait(HOUR);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("on a ride away from the stop, it does not ring", async () => {
+    const { phone, log } = await startRideAt(before(1000));
+    await phone.rideTo(before(4000), 15);
+
+    phone.setPosition(null);
+    await phone.wait(HOUR);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("a frozen position with a growing error is not taken for a halt", async () => {
+    const { phone } = await startRideAt(before(12000));
+    await phone.rideTo(before(4000), 15);
+
+    for (let accuracy = 20; accuracy <= 200; accuracy += 13) {
+      phone.setPosition({ ...before(4000), accuracy });
+      await phone.wait(15 * SECOND);
+    }
+
+    expect(phone.playing).not.toBeNull();
+  });
+});
+
+describe("with bad fixes", () => {
+  test("one that jumps 30 km onto the stop, with the next one back, does not ring", async () => {
+    const { phone, log } = await startRideAt(before(30000));
+    await phone.wait(200 * SECOND);
+
+    await phone.deliverFix(stop);
+    await phone.wait(10 * MINUTE);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("such a jump rings within 10 s if nothing denies it", async () => {
+    const { phone } = await startApp({ alarms: [stop] });
+    await phone.deliverFix(before(30000));
+    await phone.wait(MINUTE);
+
+    await phone.deliverFix(stop);
+    await phone.wait(10 * SECOND);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("one stray fix halfway to the stop does not ring at a desk", async () => {
+    const { phone, log } = await startRideAt(before(2000));
+    await phone.wait(100 * SECOND);
+
+    await phone.deliverFix(before(1100));
+    await phone.wait(10 * MINUTE);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("fixes good only to 800 m still ring near the stop", async () => {
+    const { phone } = await startRideAt({ ...before(1500), accuracy: 800 });
+    await phone.wait(MINUTE);
+
+    await phone.goTo({ ...before(400), accuracy: 800 });
+
+    expect(phone.playing).not.toBeNull();
+  });
+});
+
+describe("polling", () => {
+  test("is fast and precise on the final approach", async () => {
+    const { phone } = await startRideAt(before(20000));
+
+    await phone.rideTo(before(3000), 15);
+
+    expect(phone.state.sampling).toMatchObject({
+      intervalS: 15,
+      accuracy: "high",
+    });
+  });
+
+  test("slows down again for a phone that stays put near the stop", async () => {
+    const { phone } = await startRideAt(before(2000));
+
+    await phone.wait(5 * MINUTE);
+
+    expect(phone.state.sampling.intervalS).toBe(60);
+  });
+});
+
+describe("Snooze", () => {
+  test("is quiet for a minute, then rings again inside the radius", async () => {
+    const { phone } = await startRinging();
+    await phone.press("Snooze");
+
+    await phone.wait(MINUTE - SECOND);
+    expect(phone.playing).toBeNull();
+    await phone.wait(SECOND);
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("rings again after an early alarm, although the stop is still ahead", async () => {
+    const { phone } = await startRideAt(before(20000));
+    await phone.rideTo(stop, 30);
+    await phone.press("Snooze");
+
+    phone.setPosition(fromOffset(phone.state.position, { east: 1500 }));
+    await phone.wait(MINUTE);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("past the stop, it disarms with an urgent notification", async () => {
+    const { phone, saved } = await startRinging();
+    await phone.press("Snooze");
+
+    await phone.rideTo(past(1500), 25);
+
+    expect((await saved()).alarms[0].state).toBe("disarmed");
+    expect(phone.notifications).toMatchObject([
+      { title: "You have passed your stop", urgent: true },
+    ]);
+  });
+});
+
+describe("ringing", () => {
+  test("is heard inside an Office zone", async () => {
+    const { phone } = await startRinging({
+      zones: [movedTo(work, before(300))],
+    });
+
+    expect(phone.sound.dnd).toBe(true);
+    expect(phone.playing.volume).toBe(100);
+  });
+
+  test("stops by itself after ten minutes, with a notice", async () => {
+    const { phone } = await startRinging();
+
+    await phone.wait(10 * MINUTE);
+
+    expect(phone.playing).toBeNull();
+    expect(phone.notifications).toMatchObject([
+      { title: "You missed an alarm" },
+    ]);
+  });
+
+  test("only vibrates during a real call, and sounds when it ends", async () => {
+    const { phone } = await startRinging({ state: { inCall: true } });
+    expect(phone.playing.sound).toBe("vibration");
+
+    phone.state.inCall = false;
+    await phone.wait(10 * SECOND);
+
+    expect(phone.playing.sound).toBe("siren");
+  });
+
+  test("goes on after the process is killed", async () => {
+    const { phone } = await startRinging();
+
+    await phone.restartApp();
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("under a Do Not Disturb that blocks alarms is logged as such", async () => {
+    const { log } = await startRinging({ state: { userDnd: "total" } });
+
+    expect((await log()).at(-1)).toBe(
+      "The alarm for My stop rang, but your own Do Not Disturb blocks alarms",
+    );
+  });
+});
+
+test("switching location off under an armed alarm raises an urgent notification", async () => {
+  const { phone } = await startRideAt(before(20000));
+
+  await phone.setAccess({ locationOn: false });
+
+  expect(phone.state.notices.alarm).toMatchObject({
+    title: "Your alarm may not ring",
+    urgent: true,
+  });
+});
