@@ -1,6 +1,7 @@
 import { without } from "~/rules/world";
 
 import { createAccess, readWifi } from "./access";
+import { shownRingerMode } from "./audio";
 import createBackgroundParts from "./background";
 import { createStars, REGION } from "./contacts";
 import { createLocation } from "./location";
@@ -67,6 +68,7 @@ export default function createDevice(state, { user, observe, onWake }) {
       read: async () => ({
         audioOutput: state.output,
         inCall: state.inCall,
+        isRingerNormal: shownRingerMode(state) === "normal",
         alarmsBlocked: state.userDnd === "total",
         restartedAt: state.restartedAt,
       }),

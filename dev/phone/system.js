@@ -75,6 +75,8 @@ export default function createSystem(state, { onChange }) {
 
   function shutDown() {
     kill();
+    // Even here a reboot comes strictly after all that went before it.
+    state.now += 1;
     Object.assign(state, bootState(), { restartedAt: state.now });
   }
 

@@ -1,6 +1,8 @@
 import { liveAlarms } from "./alarms";
+import { isWatching } from "./health";
 import { visitOf } from "./presence";
 import { isRefused } from "./sound/dndRule";
+import { failedSteps } from "./sound/outcome";
 import { rankSoundZones } from "./sound/profile";
 
 // The ringer as a caller would find it, which can fall short of the zone's wish.
@@ -10,6 +12,16 @@ function audibleRinger(zone, sound) {
   if (isRefused(sound) || (zone.ringerMode === "silent" && !hasDnd))
     return "vibrate";
   return zone.ringerMode === "normal" && hasDnd ? "dnd" : zone.ringerMode;
+}
+
+// A level that waits for headphones is worth a headline only if it is all that is left.
+function isRestoring(world) {
+  if (world.sound?.profile !== null) return false;
+  return (
+    "ringerMode" in world.sound.owed ||
+    failedSteps(world.sound).length > 0 ||
+    !isWatching(world)
+  );
 }
 
 // What is in force and why, for the "Right now" card and the quiet notification.
@@ -25,7 +37,7 @@ export function situationOf(world) {
     inForce: inForce ?? null,
     outranked,
     pause: world.pause,
-    isRestoring: world.sound?.profile === null,
+    isRestoring: isRestoring(world),
     hasSoundZones: world.zones.some(
       (zone) => zone.enabled && zone.kind === "sound",
     ),

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { WEEKDAYS } from "~/rules/hours";
 import { PAUSE_LENGTHS } from "~/rules/pause";

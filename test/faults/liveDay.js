@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "~/rules/time";
+import { MINUTE } from "~/rules/time";
 
 import createSaboteur from "./createSaboteur";
 import { ZONES } from "./days";
@@ -80,7 +80,7 @@ export default async function liveDay(
   // Each of these lets a restore that was waiting go ahead.
   await actions.changeByHand({ dnd: false });
   for (const output of OUTPUTS) await actions.plugIn(output);
-  await phone.wait(SECOND);
+  if (choices.ringerMode) await actions.changeByHand({ ringerMode: "normal" });
   await checkOutside(app, choices);
   await app.db.closeAsync();
 }

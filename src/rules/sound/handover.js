@@ -12,7 +12,8 @@ const UNTOUCHED = {
   snapshot: null,
   // Levels from a finished snapshot that are not back on the phone yet.
   owed: {},
-  // "done", "waiting" or "failed", for each setting and for "dndOn" and "dndOff".
+  // For each setting, and for "dndOn" and "dndOff": "done", "failed", "waiting"
+  // for the user's Do Not Disturb to end, or "hidden" by the ringer's mode.
   progress: {},
   // Each level as the app last left it, to tell a later change by hand.
   seen: {},

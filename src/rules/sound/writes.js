@@ -29,14 +29,18 @@ export function isOpen(sound, setting) {
 
 // The ring volume can be set only while the ringer is normal: so after the
 // mode on the way to normal, and before it on the way to vibrate.
-export function openSettings(sound, { audioOutput, inCall }) {
+export function openSettings(sound, { audioOutput, inCall, isRingerNormal }) {
   const ringer =
     targetRingerMode(sound) === "normal"
       ? ["ringerMode", "ringerStep"]
       : ["ringerStep", "ringerMode"];
   // During a call the media level may be the earpiece's, so media waits.
   const media = inCall ? [] : [audioOutput];
-  return [...ringer, ...media].filter((setting) => isOpen(sound, setting));
+  const isOutOfReach = (setting) =>
+    sound.progress[setting] === "hidden" && !isRingerNormal;
+  return [...ringer, ...media].filter(
+    (setting) => isOpen(sound, setting) && !isOutOfReach(setting),
+  );
 }
 
 // A level enters the snapshot the first time that it can be read, and stays.
@@ -51,14 +55,20 @@ function wasChangedByHand(sound, setting, level) {
   return isRetry && setting in sound.seen && sound.seen[setting] !== level;
 }
 
+// Vibrate and mute hide the ring volume. If a zone's level is left under them,
+// the user's own waits until the ringer is next normal.
+function passOverRingVolume(sound) {
+  const { owed, seen, progress } = sound;
+  if (progress.ringerMode === "failed") return sound;
+  const isOurs = "ringerStep" in owed && owed.ringerStep !== seen.ringerStep;
+  return isOurs
+    ? mark(sound, "ringerStep", "hidden")
+    : settle(sound, "ringerStep");
+}
+
 function passOverHidden(sound, setting, phone) {
   if (!RINGER_SETTINGS.includes(setting)) return sound;
-  if (!phone.dndOn) {
-    // The ring volume is hidden by the mode, and matters only if that will change.
-    return sound.progress.ringerMode === "failed"
-      ? sound
-      : settle(sound, setting);
-  }
+  if (!phone.dndOn) return passOverRingVolume(sound);
   const isOurDnd = sound.dndRuleOnAt !== null;
   if (isOurDnd) return sound;
   // Under our own rule, the end of the user's Do Not Disturb cannot be seen.
