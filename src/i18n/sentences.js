@@ -1,5 +1,4 @@
 import { WEEKDAYS } from "~/rules/hours";
-import { HOUR } from "~/rules/time";
 
 // The field of an event that picks among its wordings.
 const VARIANT_FIELDS = {
@@ -21,7 +20,7 @@ function eventValues(event, t) {
     case "fault":
       return { task: t(`tasks.${event.part}`) };
     case "gap":
-      return { hours: Math.round(event.length / HOUR) };
+      return { hours: event.hours };
     default:
       return { intervalS: event.intervalS };
   }

@@ -38,13 +38,14 @@ function noteCheck(world, { now, restartedAt, runsOwnService }) {
   // Time that the phone spent switched off is nobody's fault.
   const from = Math.max(checkedAt ?? now, restartedAt);
   if (runsOwnService && now - from > LONG_GAP) {
+    const hours = Math.round((now - from) / HOUR);
     const next = changeHealth(world, {
       checkedAt: now,
-      gap: { from, to: now },
+      gap: { hours, endedAt: now },
     });
-    return withEvent(next, { type: "gap", length: now - from });
+    return withEvent(next, { type: "gap", hours });
   }
-  const isRecent = gap && now - gap.to < GAP_SHOWN_FOR;
+  const isRecent = gap && now - gap.endedAt < GAP_SHOWN_FOR;
   return changeHealth(world, { checkedAt: now, gap: isRecent ? gap : null });
 }
 

@@ -38,7 +38,7 @@ export default function Problems() {
       {gap ? (
         <Warning
           title={t("now.gapTitle")}
-          text={t("now.gapText", { from: time(gap.from), to: time(gap.to) })}
+          text={t("now.gapText", { hours: gap.hours, time: time(gap.endedAt) })}
           actionLabel={t("now.gapAction")}
           onAction={mendGap}
         />
