@@ -1,3 +1,4 @@
+import { alarmSchema, zoneSchema } from "~/rules/input/schemas";
 import {
   LATITUDE,
   LONGITUDE,
@@ -54,11 +55,18 @@ export const traceRowSchema = object({ t: { type: "number" }, ...position }, [
   ...POSITION_FIELDS,
 ]);
 
-// Zones and alarms are checked by the editors' own rules when they are saved.
+// Only the names. The editors' own rules check the values when they are saved.
+function someFieldsOf(schema, ...storedFields) {
+  const fields = [...Object.keys(schema.properties), "id", ...storedFields];
+  return object(Object.fromEntries(fields.map((field) => [field, true])));
+}
+
 export const scenarioSchema = object(
   {
-    zones: list({ type: "object" }, { maxItems: MAX_ZONES }),
-    alarms: list({ type: "object" }, { maxItems: MAX_ALARMS }),
+    zones: list(someFieldsOf(zoneSchema, "createdAt"), { maxItems: MAX_ZONES }),
+    alarms: list(someFieldsOf(alarmSchema, "state", "armedAt", "firedAt"), {
+      maxItems: MAX_ALARMS,
+    }),
     vips: list({
       ...object({ displayName: text, numbers: list(text) }, [
         "displayName",
