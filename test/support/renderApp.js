@@ -28,7 +28,10 @@ export async function settle(action) {
 
 export const control = (name) =>
   screen.getByRole(/^(button|radio|switch|checkbox|tab)$/, { name });
-export const tap = (name) => settle(() => fireEvent.press(control(name)));
+export const tap = (name) =>
+  settle(() => {
+    fireEvent.press(control(name));
+  });
 export const field = (label) => screen.getByLabelText(label);
 export const type = (label, text) =>
   settle(() => fireEvent.changeText(field(label), text));
