@@ -28,3 +28,39 @@ export const MAKERS = [
   "Asus",
   "Nokia",
 ];
+
+export const SAMPLE_RECORDS = {
+  zones: [
+    {
+      name: "Work",
+      preset: "office",
+      lat: 48.1378,
+      lng: 11.5748,
+      ssids: ["WorkNet"],
+    },
+    {
+      name: "Home",
+      preset: "home",
+      lat: 48.1522,
+      lng: 11.4589,
+      ssids: ["HomeNet"],
+    },
+    { name: "Gym", preset: "gym", lat: 48.1353, lng: 11.5783, radiusM: 100 },
+    {
+      name: "Networking night",
+      kind: "saveme",
+      lat: 48.1403,
+      lng: 11.5779,
+      radiusM: 80,
+      saveMeMinutes: 45,
+    },
+  ],
+  alarms: [
+    {
+      label: "Pasing Station",
+      lat: 48.14985,
+      lng: 11.46149,
+      state: "disarmed",
+    },
+  ],
+};

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
+import DataControls from "./DataControls";
 import MoveControls from "./MoveControls";
 import Readout from "./Readout";
 import SoundControls from "./SoundControls";
@@ -14,6 +15,7 @@ export default function Panel({ simulation }) {
       <MoveControls phone={phone} act={act} monitor={process.monitor} />
       <SoundControls phone={phone} act={act} />
       <SystemControls phone={phone} act={act} />
+      <DataControls phone={phone} act={act} monitor={process.monitor} />
     </ScrollView>
   );
 }

@@ -18,6 +18,8 @@ export default function userOf(page) {
   const sees = (text) =>
     app.getByText(text).filter({ visible: true }).first().waitFor();
 
+  const toggleSheet = () => control(page, /simulated phone/i).click();
+
   async function holdMap(position) {
     await app
       .getByRole("img", { name: "Map", exact: true })
@@ -30,17 +32,17 @@ export default function userOf(page) {
     type,
     sees,
     holdMap,
+    toggleSheet,
     phoneShows: (text) => panel.getByText(text).first().waitFor(),
 
     async onPhone(name, group) {
       const isSheetClosed = !(await panel.isVisible());
-      if (isSheetClosed) await control(page, "Simulated phone").click();
+      if (isSheetClosed) await toggleSheet();
       await control(
         group ? panel.getByRole("group", { name: group }) : panel,
         name,
       ).click();
-      if (isSheetClosed)
-        await control(page, "Hide the simulated phone").click();
+      if (isSheetClosed) await toggleSheet();
     },
 
     async onboard() {
