@@ -94,6 +94,7 @@ module.exports = defineConfig([
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],
+      curly: ["error", "multi-line"],
       "no-empty": "error",
       "no-restricted-globals": ["error", "__DEV__"],
       "no-restricted-properties": ["error", ...NOT_IN_HERMES],

@@ -51,7 +51,8 @@ export default async function saveRecords(
     "alarms",
   ).entries()) {
     await monitor.command("saveAlarm", alarm);
-    if (alarms[index].state !== "disarmed")
+    if (alarms[index].state !== "disarmed") {
       await monitor.command("armAlarm", alarm.id);
+    }
   }
 }

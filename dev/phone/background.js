@@ -36,8 +36,7 @@ export default function createBackgroundParts(state) {
 
     notices: {
       async post(notice) {
-        if (state.access.notifications)
-          state.notices[notice.id] = { ...notice, postedAt: state.now };
+        if (state.access.notifications) state.notices[notice.id] = notice;
       },
       async clear(id) {
         delete state.notices[id];

@@ -20,8 +20,9 @@ export function addContact(state, { displayName, numbers, starred = false }) {
 
 export function createStars(state) {
   function find(lookupKey) {
-    if (!state.access.contacts)
+    if (!state.access.contacts) {
       throw new Error("Permission to use contacts was refused");
+    }
     return state.contacts.find((contact) => contact.lookupKey === lookupKey);
   }
 

@@ -1,4 +1,4 @@
-import { without } from "~/rules/world";
+import { without } from "~/rules/collections";
 
 import { createAccess, readWifi } from "./access";
 import { shownRingerMode } from "./audio";

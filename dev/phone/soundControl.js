@@ -9,8 +9,9 @@ export default function createSoundControl(state) {
   const takesWrites = () => isHeeded() && !state.ignoresVolumeWrites;
 
   function requireDndAccess() {
-    if (!state.access.dnd)
+    if (!state.access.dnd) {
       throw new Error("Not allowed to change Do Not Disturb state");
+    }
   }
 
   return {
@@ -27,8 +28,9 @@ export default function createSoundControl(state) {
     }),
 
     async setRinger(mode, step) {
-      if (mode === "silent" || shownRingerMode(state) === "silent")
+      if (mode === "silent" || shownRingerMode(state) === "silent") {
         requireDndAccess();
+      }
       if (!takesWrites()) return;
       // The ringer and Do Not Disturb are tied: each request moves both.
       if (mode === "silent") {
@@ -40,14 +42,16 @@ export default function createSoundControl(state) {
     },
 
     async setMedia(step) {
-      if (takesWrites() && state.userDnd !== "total")
+      if (takesWrites() && state.userDnd !== "total") {
         state.mediaSteps[state.output] = step;
+      }
     },
 
     async setDnd(on, allowStarred, allowRepeatCallers) {
       if (on) requireDndAccess();
-      if (on && !state.hasDndRules)
+      if (on && !state.hasDndRules) {
         throw new Error("This phone has no Do Not Disturb rules");
+      }
       state.dndRule = on ? { allowStarred, allowRepeatCallers } : null;
     },
 

@@ -62,8 +62,9 @@ export default function createSystem(state, { onChange }) {
   }
 
   async function runDue() {
-    for (let event = nextEvent(); event.at <= state.now; event = nextEvent())
+    for (let event = nextEvent(); event.at <= state.now; event = nextEvent()) {
       await event.run();
+    }
     await onChange();
   }
 

@@ -58,8 +58,9 @@ export default async function playScenario({
     while (stepsLeft.at(-1)?.t <= seconds) {
       const { t, ...step } = stepsLeft.pop();
       await phone.runUntil(timeAt(t));
-      for (const [name, value] of Object.entries(step))
+      for (const [name, value] of Object.entries(step)) {
         await actions[name](value);
+      }
     }
     await phone.runUntil(timeAt(seconds));
   }

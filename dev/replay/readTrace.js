@@ -15,8 +15,9 @@ export function readCsv(file, columns, toRecord) {
       columns.every(
         (column) => names.filter((name) => name === column).length === 1,
       )
-    )
+    ) {
       return names;
+    }
     throw new Error(
       `the first line must name each of the columns ${columns.join(",")} once`,
     );
@@ -26,6 +27,7 @@ export function readCsv(file, columns, toRecord) {
     return parse(fs.readFileSync(file), {
       bom: true,
       trim: true,
+      delimiter: [",", ";", "\t"],
       record_delimiter: ["\r\n", "\n", "\r"],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,

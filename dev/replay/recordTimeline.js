@@ -23,8 +23,9 @@ export default function recordTimeline(phone, db) {
       add({ type, ...JSON.parse(detail), look: undefined });
       if (type === "alarm") fixesAtFirstAlarm ??= phone.counts.fixes;
     }
-    if (!isEqual(phone.sound, lastSound))
+    if (!isEqual(phone.sound, lastSound)) {
       add({ type: "sound", ...phone.sound });
+    }
     lastSound = phone.sound;
   }
 

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -21,7 +20,6 @@ export default function AlertScreen() {
   if (!alert) return null;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <StatusBar style="light" />
       {alert.kind === "alarm" ? (
         <RingingAlarm alert={alert} />
       ) : (

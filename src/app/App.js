@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
@@ -24,7 +23,6 @@ function Screens() {
 export default function App({ device, monitor, onReady }) {
   return (
     <Shell device={device} monitor={monitor} onReady={onReady}>
-      <StatusBar style="light" />
       <Screens />
       <AlertScreen />
       <MessageBar />

@@ -1,4 +1,5 @@
 import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
@@ -39,6 +40,7 @@ export default function Shell({ device, monitor, onReady, children }) {
 
   return (
     <GestureHandlerRootView>
+      <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoresContext value={stores}>
           <I18nextProvider i18n={stores.words.i18n}>

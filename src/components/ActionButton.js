@@ -14,6 +14,8 @@ export default function ActionButton({
       mode={mode}
       accessibilityLabel={label}
       textColor={isDestructive ? colors.error : undefined}
+      // Paper keeps a label to one line, so any larger and it would be cut off.
+      maxFontSizeMultiplier={1.4}
       contentStyle={styles.content}
       labelStyle={styles.label}
       {...props}

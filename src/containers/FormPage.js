@@ -2,7 +2,7 @@ import { useHeaderHeight } from "@react-navigation/elements";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useFormContext, useFormState } from "react-hook-form";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from "react-native";
 
 import ActionButton from "~/components/ActionButton";
 import ConfirmedButton from "~/components/ConfirmedButton";
@@ -34,6 +34,12 @@ export default function FormPage({
     if (isDone) navigation.popTo("Tabs", { screen: doneTab });
   }, [isDone, navigation, doneTab]);
 
+  async function submit(values) {
+    // It would cover the message if the save failed.
+    Keyboard.dismiss();
+    setDone(await onSubmit(values));
+  }
+
   const footer = (
     <>
       <ErrorText>
@@ -42,9 +48,7 @@ export default function FormPage({
       <ActionButton
         label={submitLabel}
         loading={isSubmitting}
-        onPress={handleSubmit(async (values) =>
-          setDone(await onSubmit(values)),
-        )}
+        onPress={handleSubmit(submit)}
       />
     </>
   );

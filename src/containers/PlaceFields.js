@@ -29,8 +29,9 @@ export default function PlaceFields({ purpose }) {
   // The map hands its choice back through the route.
   useEffect(() => {
     for (const [field, value] of Object.entries(place ?? {})) {
-      if (getValues(field) !== value)
+      if (getValues(field) !== value) {
         setValue(field, value, { shouldDirty: true, shouldValidate: true });
+      }
     }
   }, [place, getValues, setValue]);
 

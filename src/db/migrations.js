@@ -38,6 +38,7 @@ export default [
     activeSince TEXT,
     passingSince TEXT,
     leavingSince TEXT,
+    vaguelyAwaySince TEXT,
     wifiLostAt TEXT,
     saveMeFireAt TEXT,
     saveMeFired INTEGER NOT NULL

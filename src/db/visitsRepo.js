@@ -8,6 +8,7 @@ export default defineTable("visits", {
   activeSince: TIME,
   passingSince: TIME,
   leavingSince: TIME,
+  vaguelyAwaySince: TIME,
   wifiLostAt: TIME,
   saveMeFireAt: TIME,
   saveMeFired: FLAG,

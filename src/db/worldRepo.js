@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
 
-import { EMPTY_WORLD, without } from "~/rules/world";
+import { without } from "~/rules/collections";
+import { EMPTY_WORLD } from "~/rules/world";
 
 import alarmsRepo from "./alarmsRepo";
 import logRepo from "./logRepo";

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { isTaskRegisteredAsync, unregisterTaskAsync } from "expo-task-manager";
+import { AppState } from "react-native";
 
 import { SECOND } from "~/rules/time";
 
@@ -66,6 +67,18 @@ async function takeFix() {
   }
 }
 
+// Timers stop when the app leaves the screen, so leaving ends the wait too.
+function patienceEnds() {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener("change", end);
+    setTimeout(end, PATIENCE);
+    function end() {
+      subscription.remove();
+      resolve(null);
+    }
+  });
+}
+
 function watch(sampling, listener) {
   return Location.watchPositionAsync(toOptions(sampling), (position) =>
     listener(toFix(position)),
@@ -117,8 +130,9 @@ export default function createLocation(wake, { stayAwake }) {
       return;
     }
     await stopTask(POLLING_TASK);
-    if (sampling)
+    if (sampling) {
       foregroundWatch = await watch(sampling, (fix) => deliverPolled([fix]));
+    }
   }
 
   function deliverSingle(fix) {
@@ -145,11 +159,7 @@ export default function createLocation(wake, { stayAwake }) {
         lastPolledAt = 0;
         takeFix().then(deliverSingle, reportFailure);
       },
-      current: () =>
-        Promise.race([
-          takeFix(),
-          new Promise((resolve) => setTimeout(resolve, PATIENCE, null)),
-        ]),
+      current: () => Promise.race([takeFix(), patienceEnds()]),
     },
     locationTasks: {
       [POLLING_TASK]: receivePoll,

@@ -24,11 +24,12 @@ async function startMapbox(token) {
 
 export default function createMapParts(token) {
   // With no token, any Mapbox call would crash the app.
-  if (!token)
+  if (!token) {
     return {
       MapView: onFirstUse(async () => require("~/containers/GridMap")),
       offlineMaps: null,
     };
+  }
 
   let starting;
   const mapbox = () => (starting ??= startMapbox(token));

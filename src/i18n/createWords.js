@@ -35,8 +35,9 @@ export default function createWords({ locale, clock }) {
     day(time) {
       const today = local(clock.now());
       if (local(time).hasSame(today, "day")) return t("days.today");
-      if (local(time).hasSame(today.minus({ days: 1 }), "day"))
+      if (local(time).hasSame(today.minus({ days: 1 }), "day")) {
         return t("days.yesterday");
+      }
       return local(time).toFormat(t("days.format"));
     },
     stopwatch(length) {

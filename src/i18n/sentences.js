@@ -16,7 +16,7 @@ function eventValues(event, t) {
     case "alarmsBlind":
       return { why: t(`log.blind.${event.cause}`) };
     case "soundFailed":
-      return { task: t(`tasks.${event.step}`) };
+      return { task: t(`tasks.${event.task}`) };
     case "fault":
       return { task: t(`tasks.${event.part}`) };
     case "gap":

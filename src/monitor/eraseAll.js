@@ -2,6 +2,7 @@ import logRepo from "~/db/logRepo";
 import mapAreasRepo from "~/db/mapAreasRepo";
 import settingsRepo from "~/db/settingsRepo";
 import vipsRepo from "~/db/vipsRepo";
+import { NOTICES } from "~/rules/notices";
 
 import runWake from "./runWake";
 import { removeVip } from "./vips";
@@ -24,6 +25,7 @@ export default async function eraseAll(context) {
     await mapAreasRepo.remove(db, id);
   }
 
+  for (const { id } of Object.values(NOTICES)) await device.notices.clear(id);
   await logRepo.clear(db);
   await settingsRepo.clear(device.flags);
   // Deleted rows would otherwise linger in the file's free pages.

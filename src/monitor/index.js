@@ -50,7 +50,7 @@ export default function createMonitor(device) {
 
   return {
     wake,
-    // These reject, with nothing changed, if the change could not be saved.
+    // These reject if the change could not be made.
     command: (command, argument, input) =>
       enqueueChange(() =>
         runWake(context, { ...input, commands: [{ command, argument }] }),
@@ -58,7 +58,7 @@ export default function createMonitor(device) {
     addVip: (contact) => enqueueChange(() => addVip(context, contact)),
     removeVip: (vip) => enqueueChange(() => removeVip(context, vip)),
     eraseAll: () => enqueueChange(() => eraseAll(context)),
-    // The database, for tasks that no rule depends on, between two wakes.
+    // Storage, between two wakes. A write runs no rules by itself.
     read: (task) => enqueue(() => task(context.db)),
     write: (task) => enqueueChange(() => task(context.db)),
     readWifi: () => readWifi(context),

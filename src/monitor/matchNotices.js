@@ -1,14 +1,8 @@
 import logRepo from "~/db/logRepo";
-import { NOTICES, SOUND_FAILURE_NOTICE } from "~/rules/notices";
-import { failedSteps } from "~/rules/sound/outcome";
+import { NOTICES, offersRestore, outdatedNotices } from "~/rules/notices";
 
-import { keepInStep } from "./keepInStep";
-import {
-  eventNotice,
-  restoreNotice,
-  RESTORE_NOTICE,
-  STALLED_NOTICE,
-} from "./notifications";
+import { applyOnce } from "./keepInStep";
+import { eventNotice, restoreNotice } from "./notifications";
 
 // They wait in the log, so a process that dies before posting loses none.
 async function postDueNotices({ db, device, words }) {
@@ -25,26 +19,17 @@ async function postDueNotices({ db, device, words }) {
 }
 
 export default async function matchNotices(wake) {
-  const { device, faults, journal, facts, words } = wake;
-  const { sound } = journal.world;
-  const { post, clear } = device.notices;
-
-  await faults.attempt("notices", () => postDueNotices(wake));
-
-  // The app may never see the exit, so the way back to sound stays in view.
-  const offersRestore =
-    Boolean(sound?.snapshot && sound.profile.borrows) &&
-    !facts.access.backgroundLocation;
-  await keepInStep(wake, "restoreNotice", offersRestore, () =>
-    offersRestore ? post(restoreNotice(words)) : clear(RESTORE_NOTICE),
+  const { device, journal, facts, words } = wake;
+  await postDueNotices(wake);
+  await applyOnce(
+    device,
+    "notices",
+    outdatedNotices(journal.world, facts),
+    async (outdated) => {
+      for (const id of outdated) await device.notices.clear(id);
+      if (offersRestore(journal.world, facts)) {
+        await device.notices.post(restoreNotice(words));
+      }
+    },
   );
-
-  const soundWorks = failedSteps(sound).length === 0;
-  await keepInStep(
-    wake,
-    "failureNotice",
-    soundWorks,
-    () => soundWorks && clear(SOUND_FAILURE_NOTICE),
-  );
-  await keepInStep(wake, "stalledNotice", false, () => clear(STALLED_NOTICE));
 }

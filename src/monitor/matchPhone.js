@@ -2,10 +2,10 @@ import { canTakeFixes } from "~/rules/access";
 import { comingAlert } from "~/rules/alert";
 import { nextCheckAt } from "~/rules/deadlines";
 import { geofencesFor } from "~/rules/geofences";
-import { needsService } from "~/rules/health";
 import { samplingFor } from "~/rules/sampling";
+import { needsService } from "~/rules/service";
 
-import { forgetStep, keepInStep } from "./keepInStep";
+import { forgetApplied, keepInStep } from "./keepInStep";
 import matchAlert from "./matchAlert";
 import matchNotices from "./matchNotices";
 import matchSound from "./matchSound";
@@ -71,7 +71,7 @@ export default async function matchPhone(wake) {
   const { device, faults, journal, presses, failure } = wake;
   if (presses.length > 0) {
     // A button silences the player by itself, whatever was decided since.
-    forgetStep(device, "player");
+    forgetApplied(device, "player");
     await faults.attempt("buttons", () => device.presses.clear(presses.length));
   }
 
@@ -79,16 +79,16 @@ export default async function matchPhone(wake) {
   await matchService(wake);
   await matchAlert(wake);
   await faults.attempt("sound", () => matchSound(wake));
-  await journal.save();
+  await faults.attempt("save", journal.save);
   await matchStars(wake);
   await matchLocation(wake);
-  await matchNotices(wake);
+  await faults.attempt("notices", () => matchNotices(wake));
   // Again, because a finished restore may have left nothing to run it for.
   await matchService(wake);
   if (failure) {
     // The phone has reported that something it accepted failed later. The next wake redoes it.
     faults.record(failure.part, failure.error);
-    forgetStep(device, failure.part);
+    forgetApplied(device, failure.part);
   }
   await setDeadlines(wake);
   await journal.save();

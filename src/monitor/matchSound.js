@@ -13,13 +13,13 @@ function setSound(journal, sound) {
   journal.world = { ...journal.world, sound };
 }
 
-// A step that throws must not stop the next. Its message goes to the log.
-async function tryStep({ errors }, step, action) {
+// A task that throws must not stop the next. Its message goes to the log.
+async function tryTask({ errors }, task, action) {
   try {
     await action();
     return true;
   } catch (error) {
-    errors[step] = error.message;
+    errors[task] = error.message;
     return false;
   }
 }
@@ -42,7 +42,7 @@ async function applySetting(round, setting) {
 
   // The user's own level is on disk before the phone is touched.
   await journal.save();
-  await tryStep(round, setting, () => writeLevel(control, setting, level));
+  await tryTask(round, setting, () => writeLevel(control, setting, level));
   setSound(
     journal,
     checkWrite(sound, setting, level, await control.getState()),
@@ -51,7 +51,7 @@ async function applySetting(round, setting) {
 
 async function switchRuleOff(round) {
   const { control, journal } = round;
-  const took = await tryStep(round, "dndOff", () => control.setDnd(false));
+  const took = await tryTask(round, "dndOff", () => control.setDnd(false));
   setSound(journal, afterSwitchingOff(journal.world.sound, took));
 }
 
@@ -63,7 +63,7 @@ async function switchRuleOn(round) {
   // Saved first, so that a rule can never be on without the app knowing.
   setSound(journal, beforeSwitchingOn(journal.world.sound, facts.now));
   await journal.save();
-  const wasAccepted = await tryStep(round, "dndOn", () =>
+  const wasAccepted = await tryTask(round, "dndOn", () =>
     control.setDnd(true, allowStarred, allowRepeatCallers),
   );
   const { dndOn } = await control.getState();
@@ -75,7 +75,7 @@ async function switchRuleOn(round) {
 
 async function writeRound(round) {
   const { journal, facts } = round;
-  if (mustSwitchOff(journal.world.sound)) await switchRuleOff(round);
+  if (mustSwitchOff(journal.world.sound, facts)) await switchRuleOff(round);
   for (const setting of openSettings(journal.world.sound, facts)) {
     await applySetting(round, setting);
   }
@@ -89,8 +89,9 @@ export default async function matchSound({ device, journal, facts }) {
   const round = { control: device.sound, journal, facts, errors: {} };
   await writeRound(round);
   // The ringer depends on whether the rule took, which is known only now.
-  if (isRefused(journal.world.sound) !== isRefused(before))
+  if (isRefused(journal.world.sound) !== isRefused(before)) {
     await writeRound(round);
+  }
   journal.world = reportSound(journal.world, facts, {
     before,
     errors: round.errors,

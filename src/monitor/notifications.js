@@ -3,16 +3,17 @@ import {
   describeEvent,
   describeSituation,
 } from "~/i18n/sentences";
-import { NOTICES } from "~/rules/notices";
+import { NOTICES, RESTORE_NOTICE, STALLED_NOTICE } from "~/rules/notices";
 import { PAUSE_LENGTHS } from "~/rules/pause";
 import { situationOf } from "~/rules/situation";
 
-export const RESTORE_NOTICE = "restore";
-export const STALLED_NOTICE = "stalled";
-
-function pauseButtons({ pause, hasSoundZones }, t) {
+function statusButtons({ pause, hasSoundZones, isRestoring }, t) {
   if (pause) return [{ label: t("pause.resume"), command: "resume" }];
-  if (!hasSoundZones) return [];
+  if (!hasSoundZones) {
+    return isRestoring
+      ? [{ label: t("now.giveUp"), command: "giveUpRestore" }]
+      : [];
+  }
   return PAUSE_LENGTHS.map((length) => ({
     label: t(`pause.button.${length}`),
     command: "pause",
@@ -27,7 +28,7 @@ export function statusNotification(world, words) {
   return {
     title: headline,
     body: details.join(" · "),
-    buttons: pauseButtons(situation, words.t),
+    buttons: statusButtons(situation, words.t),
   };
 }
 

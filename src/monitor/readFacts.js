@@ -1,6 +1,6 @@
 import settingsRepo from "~/db/settingsRepo";
 
-import { RULE_DROPPED_AT } from "./reportFailedWake";
+import { DND_RULE_DROPPED_AT } from "./reportFailedWake";
 
 // What the rules are told when a reading fails. Neither can end a zone at once.
 const UNKNOWN_WIFI = { status: "hidden" };
@@ -27,8 +27,16 @@ export default async function readFacts({ device, faults }) {
     access,
     wifi,
     battery,
-    dndRuleDroppedAt: Number(device.processMemory.get(RULE_DROPPED_AT) ?? 0),
-    ...system,
-    ...device.abilities,
+    dndRuleDroppedAt: Number(
+      device.processMemory.get(DND_RULE_DROPPED_AT) ?? 0,
+    ),
+    audioOutput: system.audioOutput,
+    isRingerNormal: system.isRingerNormal,
+    inCall: system.inCall,
+    alarmsBlocked: system.alarmsBlocked,
+    restartedAt: system.restartedAt,
+    canControlSound: device.abilities.canControlSound,
+    runsOwnService: device.abilities.runsOwnService,
+    geofenceLimit: device.abilities.geofenceLimit,
   };
 }

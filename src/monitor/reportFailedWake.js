@@ -3,11 +3,11 @@ import { RETRY } from "~/rules/deadlines";
 import { keepInStep } from "./keepInStep";
 import { stalledNotice } from "./notifications";
 
-export const RULE_DROPPED_AT = "ruleDroppedAt";
+export const DND_RULE_DROPPED_AT = "dndRuleDroppedAt";
 
 // With no database the app can never learn that a zone has ended.
 async function dropDndRule(device) {
-  device.processMemory.set(RULE_DROPPED_AT, String(device.clock.now()));
+  device.processMemory.set(DND_RULE_DROPPED_AT, String(device.clock.now()));
   await device.sound.setDnd(false);
 }
 
@@ -18,7 +18,7 @@ export default async function reportFailedWake(context, error) {
   if (!db && device.abilities.canControlSound) {
     await faults.attempt("sound", () => dropDndRule(device));
   }
-  await keepInStep(context, "stalledNotice", true, () =>
+  await keepInStep(context, "notices", "stalled", () =>
     device.notices.post(stalledNotice(error, words)),
   );
   await faults.attempt("checkTime", () =>

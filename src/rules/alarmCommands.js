@@ -13,12 +13,17 @@ import { withEvent } from "./world";
 
 const findById = (alarms, id) => alarms.find((alarm) => alarm.id === id);
 
-export function saveAlarm(world, facts, values) {
+export function saveAlarm(world, { now }, values) {
   const before = findById(world.alarms, values.id);
   if (!before && world.alarms.length >= MAX_ALARMS) {
     throw new Error(`There can be at most ${MAX_ALARMS} alarms.`);
   }
-  return changeAlarm(world, before ?? DISARMED, values);
+  const alarm = before ?? DISARMED;
+  // Armed afresh, or a stop moved onto the path so far would count as crossed.
+  return changeAlarm(world, alarm, {
+    ...values,
+    armedAt: alarm.armedAt && now,
+  });
 }
 
 export function deleteAlarm(world, facts, id) {

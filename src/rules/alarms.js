@@ -1,8 +1,9 @@
 import { nextRing, travelOf } from "./arrival";
+import { upsert } from "./collections";
+import { isClearOf } from "./exit";
 import { distanceM, nearestPassM } from "./geo";
-import { isClearOf } from "./presence";
 import { MINUTE, SECOND } from "./time";
-import { upsert, withEvent } from "./world";
+import { withEvent } from "./world";
 
 export const ALARM_SOUNDS = ["siren", "bell", "beep"];
 export const ALARM_DEFAULTS = {
@@ -16,8 +17,8 @@ export const PREVIEW_LENGTH = 3 * SECOND;
 export const SNOOZE = MINUTE;
 // Nobody is coming to stop it, and the battery should survive.
 export const ALARM_RING = 10 * MINUTE;
-// Falling back further than this from the nearest point is more than a bend.
-const PAST_STOP_M = 200;
+// A bus can brush the circle on its way to the stop, but will not cross its middle.
+const MIDDLE_SHARE = 0.5;
 
 export const DISARMED = {
   state: "disarmed",
@@ -69,9 +70,7 @@ function hasPassedStop(alarm, track) {
   const fix = track.at(-1);
   if (!fix || fix.takenAt <= alarm.firedAt) return false;
   return (
-    alarm.closestM <= alarm.radiusM &&
-    isClearOf(alarm, fix) &&
-    distanceM(alarm, fix) > alarm.closestM + PAST_STOP_M
+    alarm.closestM <= alarm.radiusM * MIDDLE_SHARE && isClearOf(alarm, fix)
   );
 }
 
@@ -100,8 +99,9 @@ function watchRinging(world, ringing, now) {
   if (isSounding(alarm) && now - alarm.firedAt >= ALARM_RING) {
     return disarm(world, alarm, "alarmUnanswered");
   }
-  if (isSounding(alarm) || now < alarm.snoozeUntil)
+  if (isSounding(alarm) || now < alarm.snoozeUntil) {
     return changeAlarm(world, alarm);
+  }
 
   return hasPassedStop(alarm, world.track)
     ? disarm(world, alarm, "stopPassed")

@@ -1,26 +1,25 @@
-import { freshFix, TRACK_LENGTH } from "./fixes";
+import { freshFix, isGood } from "./fixes";
 import { contains, distanceM, nearestPassM } from "./geo";
-import {
-  closingMps,
-  expectedArrival,
-  FIXES_FOR_PACE,
-  rideOf,
-  ridingLegs,
-} from "./journey";
+import { closingMps, expectedArrival, legsOf, rideOf } from "./journey";
 import { MINUTE, SECOND } from "./time";
+import { isRiding } from "./track";
 
 // Time to wake up, gather things and reach the door.
 const WARNING = 90 * SECOND;
 // Near a stop a mast's guess may be all there is, and a missed stop costs more
 // than an early ring. Vaguer than this only names the town.
 const RING_FIX_M = 2000;
-// How long a jump into the radius waits for a second fix to deny it.
-const JUMP_WAIT = 10 * SECOND;
-// Three fixes missed in a row at the approach rate.
-const SIGNAL_LOST = 45 * SECOND;
+// How long a ring that rests on one odd fix waits for a second fix to deny it.
+const DOUBT = 10 * SECOND;
+// Two fixes missed in a row at the approach rate.
+const SIGNAL_LOST = 30 * SECOND;
 // The final approach covers the last two or three stops, by distance or by time.
 const APPROACH_M = 4000;
 const APPROACH = 7 * MINUTE;
+// Three fixes at the approach rate, which is what a pace takes.
+const LEARNING_PACE = 30 * SECOND;
+// After this long with no ride, fast polling would only drain the battery.
+const STAYING_PUT = 3 * MINUTE;
 
 const NEVER = { at: Infinity, reason: null };
 
@@ -28,29 +27,34 @@ export function isAtStop(alarm, fix) {
   return fix !== null && fix.accuracy <= RING_FIX_M && contains(alarm, fix);
 }
 
-function hasCrossed(alarm, track) {
-  const [from, to] = track.slice(-2);
-  if (!to || from.takenAt < alarm.armedAt) return false;
-  return nearestPassM(alarm, from, to) <= alarm.radiusM;
+function crossingLeg(alarm, legs) {
+  return legs.find(
+    ({ from, to }) =>
+      from.takenAt >= alarm.armedAt &&
+      nearestPassM(alarm, from, to) <= alarm.radiusM,
+  );
 }
 
-function isAboutToArrive(alarm, ride) {
-  const isMoving = ride.lastLeg.to === ride.lastFix;
-  const reachM = (closingMps(ride, alarm) * WARNING) / SECOND;
-  return isMoving && distanceM(ride.lastFix, alarm) <= reachM;
+function isAboutToArrive(alarm, { lastLeg, lastFix }) {
+  const reachM = (closingMps(lastLeg, alarm) * WARNING) / SECOND;
+  return lastLeg.to === lastFix && distanceM(lastFix, alarm) <= reachM;
+}
+
+function ringOn(fix, reason, isInDoubt) {
+  return { at: fix.takenAt + (isInDoubt ? DOUBT : 0), reason, isInDoubt };
 }
 
 // When an armed alarm rings if no further fix comes, and why.
-export function nextRing(alarm, { fix, track, ride }) {
-  if (isAtStop(alarm, fix)) {
-    return { at: fix.takenAt + (fix.jumped ? JUMP_WAIT : 0), reason: "inside" };
-  }
+export function nextRing(alarm, { fix, legs, ride }) {
+  if (isAtStop(alarm, fix)) return ringOn(fix, "inside", fix.isSuspect);
   if (!alarm.ringEarly) return NEVER;
-  if (hasCrossed(alarm, track))
-    return { at: track.at(-1).takenAt, reason: "crossed" };
+
+  const crossing = crossingLeg(alarm, legs);
+  if (crossing) return ringOn(crossing.to, "crossed", !ride);
   if (!ride) return NEVER;
-  if (isAboutToArrive(alarm, ride))
-    return { at: ride.lastFix.takenAt, reason: "closing" };
+  if (isAboutToArrive(alarm, ride)) {
+    return ringOn(ride.lastFix, "closing", false);
+  }
 
   const at = Math.max(
     expectedArrival(ride, alarm) - WARNING,
@@ -61,23 +65,26 @@ export function nextRing(alarm, { fix, track, ride }) {
 
 // What `nextRing` needs to know, worked out once for all alarms.
 export function travelOf(world, now) {
+  const { track } = world;
   return {
     fix: freshFix(world, now),
-    track: world.track,
-    ride: rideOf(world.track),
+    legs: legsOf(track),
+    ride: rideOf(track),
   };
 }
 
-export function isOnFinalApproach(alarms, { latestFix, track }, now) {
+export function isOnFinalApproach(alarms, world, now) {
+  const { latestFix, track } = world;
   if (!latestFix) return false;
-  const hasSignal = track.at(-1)?.takenAt === latestFix.takenAt;
   // Until the pace is known, any stop could be two minutes away.
-  if (hasSignal && track.length < FIXES_FOR_PACE) return true;
-  const isStayingPut =
-    track.length === TRACK_LENGTH && ridingLegs(track).length === 0;
-  if (hasSignal && isStayingPut) return false;
+  if (track.length > 0 && now - track[0].takenAt < LEARNING_PACE) return true;
 
-  const ride = rideOf(track);
+  const { legs, ride } = travelOf(world, now);
+  const isStayingPut =
+    !legs.some(isRiding) &&
+    legs.some(({ seconds }) => seconds * SECOND >= STAYING_PUT);
+  if (isStayingPut && isGood(latestFix)) return false;
+
   const lastKnown = [latestFix, ...track.slice(-1)];
   return alarms.some(
     (alarm) =>

@@ -1,10 +1,11 @@
 import { isSounding } from "./alarms";
 import { FIX_LIFETIME } from "./fixes";
-import { changeVisit, visitOf, zonesInside } from "./presence";
 import { HOUR, MINUTE, SECOND } from "./time";
 import { isTrialSounding } from "./trialAlarm";
+import { changeVisit, visitOf, zonesInside } from "./visits";
 import { withEvent } from "./world";
 
+export const PLANNED_CALL_ID = "planned";
 export const CALL_DELAYS = [10 * SECOND, MINUTE, 5 * MINUTE];
 // About as long as a real call rings before voicemail.
 const CALL_RING = 45 * SECOND;
@@ -29,12 +30,12 @@ export function pendingCalls(world) {
       callerLabel: zone.fakeCallerLabel,
     }));
   const byHand = world.plannedCall
-    ? [{ id: "planned", zone: null, ...world.plannedCall }]
+    ? [{ id: PLANNED_CALL_ID, zone: null, ...world.plannedCall }]
     : [];
   return [...ofZones, ...byHand].sort((a, b) => a.dueAt - b.dueAt);
 }
 
-function spend(world, { zone }) {
+function markCallDone(world, { zone }) {
   return zone
     ? changeVisit(world, zone, { saveMeFireAt: null, saveMeFired: true })
     : { ...world, plannedCall: null };
@@ -70,15 +71,23 @@ function ringIfDue(world, pending, facts) {
   const { now } = facts;
   if (now < pending.dueAt) return world;
   if (now - pending.dueAt > CALL_OVERDUE) {
-    return withEvent(spend(world, pending), callEvent("callDropped", pending));
+    return withEvent(
+      markCallDone(world, pending),
+      callEvent("callDropped", pending),
+    );
   }
-  if (world.call || isLineBusy(world, facts) || seemsToHaveLeft(world, pending))
+  if (
+    world.call ||
+    isLineBusy(world, facts) ||
+    seemsToHaveLeft(world, pending)
+  ) {
     return world;
+  }
 
   const { callerName, callerLabel } = pending;
   const call = { callerName, callerLabel, ringingSince: now, answeredAt: null };
   return withEvent(
-    { ...spend(world, pending), call },
+    { ...markCallDone(world, pending), call },
     callEvent("fakeCall", pending),
   );
 }
@@ -109,16 +118,17 @@ export function answerCall(world, { now }) {
   };
 }
 
-export function planCall(world, { now }, { delay, callerName, callerLabel }) {
-  return {
-    ...world,
-    plannedCall: { dueAt: now + delay, callerName, callerLabel },
-  };
+export function planCall(world, facts, { delay, callerName, callerLabel }) {
+  const plannedCall = { dueAt: facts.now + delay, callerName, callerLabel };
+  return { ...cancelCall(world, facts, PLANNED_CALL_ID), plannedCall };
 }
 
 export function cancelCall(world, facts, id) {
   const pending = pendingCalls(world).find((call) => call.id === id);
   return pending
-    ? withEvent(spend(world, pending), callEvent("callCancelled", pending))
+    ? withEvent(
+        markCallDone(world, pending),
+        callEvent("callCancelled", pending),
+      )
     : world;
 }

@@ -8,6 +8,7 @@ import {
 import { answerCall, cancelCall, endCall, planCall } from "./calls";
 import { dismissGap } from "./health";
 import { pause, resume } from "./pause";
+import { giveUpRestore } from "./sound/handover";
 import { planTrialAlarm } from "./trialAlarm";
 import { EMPTY_WORLD } from "./world";
 import { deleteZone, restoreSound, saveZone } from "./zoneCommands";
@@ -23,6 +24,7 @@ const COMMANDS = {
   saveZone,
   deleteZone,
   restoreSound,
+  giveUpRestore,
   saveAlarm,
   deleteAlarm,
   armAlarm,

@@ -1,11 +1,12 @@
 import { presentAlert, ringingAlert } from "./alert";
 import { pendingCalls } from "./calls";
+import { WIFI_GRACE } from "./exit";
 import { visitFixTimes } from "./fixRequests";
 import { nextHoursChange } from "./hours";
-import { visitOf, WIFI_GRACE, zonesInside } from "./presence";
 import { FINAL_COUNTDOWN } from "./sampling";
-import { failedSteps, hasSoundWork } from "./sound/outcome";
+import { failedTasks, hasSoundWork } from "./sound/outcome";
 import { MINUTE, SECOND } from "./time";
+import { visitOf, zonesInside } from "./visits";
 
 // Nothing announces the start or end of a real call, so alerts look for it.
 const LINE_CHECK = 10 * SECOND;
@@ -33,7 +34,7 @@ export function nextCheckAt(world, facts, hasFaults) {
   const waitsForCallToEnd =
     facts.inCall && hasSoundWork(world.sound, { ...facts, inCall: false });
   const mustRetry =
-    hasFaults || waitsForCallToEnd || failedSteps(world.sound).length > 0;
+    hasFaults || waitsForCallToEnd || failedTasks(world.sound).length > 0;
 
   const times = [
     ...visitFixTimes(world),

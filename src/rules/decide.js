@@ -3,10 +3,11 @@ import { updateCalls } from "./calls";
 import { runCommand } from "./commands";
 import { acceptFix, forgetFixes } from "./fixes";
 import { wantsFix } from "./fixRequests";
-import { isWatching, updateHealth } from "./health";
+import { updateHealth } from "./health";
 import { updateActiveZones } from "./hours";
 import { updatePause } from "./pause";
 import { updatePresence } from "./presence";
+import { isWatching } from "./service";
 import { updateSound } from "./sound/handover";
 import { updateTrialAlarm } from "./trialAlarm";
 
@@ -45,12 +46,14 @@ export default function decide(
 
   // An iPhone rings a scheduled alert by itself, so a press may be ahead of the rules.
   if (presses.length > 0) world = runRules(world, facts);
-  for (const command of [...presses, ...commands])
+  for (const command of [...presses, ...commands]) {
     world = runCommand(world, facts, command);
+  }
 
   if (fixes.length === 0) world = runRules(world, facts);
-  for (const fix of fixes)
+  for (const fix of fixes) {
     world = runRules(acceptFix(world, fix, facts.now), facts);
+  }
 
   const asksForFix = isWatching(world) && wantsFix(world, facts, promptsFix);
   return {

@@ -1,15 +1,11 @@
-import { liveAlarms } from "./alarms";
-import { isAtStop } from "./arrival";
+import { nextRing, travelOf } from "./arrival";
+import { canShowEntry, PASSING_WAIT } from "./entry";
+import { isClearOf } from "./exit";
 import { isGood } from "./fixes";
-import {
-  canShowEntry,
-  isClearOf,
-  isOnLinkedWifi,
-  PASSING_WAIT,
-  visitOf,
-} from "./presence";
 import { canTakeFixNow, samplingFor } from "./sampling";
 import { MINUTE, SECOND } from "./time";
+import { visitOf } from "./visits";
+import { isOnLinkedWifi } from "./zones";
 
 // Long enough for a stray position to correct itself.
 const EXIT_CONFIRMATION = 15 * SECOND;
@@ -46,8 +42,9 @@ function leavesZoneInDoubt(world, wifi) {
 function latestFixNeedsAnother(world, facts, askedAt) {
   const fix = world.latestFix;
   if (!fix || fix.takenAt <= askedAt) return false;
-  if (fix.jumped && liveAlarms(world).some((alarm) => isAtStop(alarm, fix)))
-    return true;
+  const travel = travelOf(world, facts.now);
+  const armed = world.alarms.filter(({ state }) => state === "armed");
+  if (armed.some((alarm) => nextRing(alarm, travel).isInDoubt)) return true;
   return (
     facts.now - askedAt >= BETTER_FIX_REST &&
     leavesZoneInDoubt(world, facts.wifi)

@@ -1,6 +1,7 @@
 import { blindCause } from "./access";
 import { liveAlarms } from "./alarms";
 import { isSavingBattery, RATES } from "./sampling";
+import { isWatching } from "./service";
 import { HOUR } from "./time";
 import { withEvent } from "./world";
 
@@ -14,20 +15,6 @@ const FIRST_CHECK = {
   saverIntervalS: null,
   alarmsBlindCause: null,
 };
-
-export function isWatching(world) {
-  return (
-    world.zones.some((zone) => zone.enabled) || liveAlarms(world).length > 0
-  );
-}
-
-// The one policy for when the foreground service runs.
-export function needsService(world) {
-  const { sound, plannedCall, call, trialAlarm } = world;
-  return (
-    isWatching(world) || [sound, plannedCall, call, trialAlarm].some(Boolean)
-  );
-}
 
 function changeHealth(world, changes) {
   return { ...world, health: { ...world.health, ...changes } };
@@ -69,6 +56,7 @@ function noteBlindAlarms(world, { access }) {
   return isNew ? withEvent(next, { type: "alarmsBlind", cause }) : next;
 }
 
+// Notes how well the phone is being watched, and logs each change in that.
 export function updateHealth(world, facts) {
   if (!isWatching(world)) return { ...world, health: null };
   return [noteCheck, noteSaver, noteBlindAlarms].reduce(

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-import { changeVisit, visitOf, zonesInside } from "./presence";
+import { changeVisit, visitOf, zonesInside } from "./visits";
 
 // Days run from 1 (Monday) to 7, and times are minutes after midnight.
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -35,7 +35,7 @@ function comingStretch(hours, { now, timeZone }) {
   throw new Error("A zone's hours must name at least one day.");
 }
 
-export function isWithinHours(hours, facts) {
+function isWithinHours(hours, facts) {
   return hours === null || comingStretch(hours, facts).start <= facts.now;
 }
 

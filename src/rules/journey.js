@@ -1,59 +1,60 @@
 import { distanceM } from "./geo";
 import { MINUTE, SECOND } from "./time";
+import { isRiding, legBetween } from "./track";
 
-// Slower than this is walking, or waiting at a stop.
-const RIDING_MPS = 2;
 // One stray fix can fake one leg, but not two that lead somewhere.
 const MIN_RIDING_LEGS = 2;
 // Further than fixes wander around a phone that lies still.
 const MIN_RIDE_M = 500;
-// About the longest that a vehicle keeps its pace without calling at a stop.
+// About the longest that a stopping service keeps its pace.
 const NONSTOP_RUN = 5 * MINUTE;
-// Beyond that, stops and bends add about a third to the time.
-const STOPS_AND_BENDS = 1 / 3;
+// Beyond that, its stops add about a third to the time.
+const ADDED_BY_STOPS = 1 / 3;
+// A leg with a stop in it falls below this share of the fastest.
+const STEADY_SHARE = 0.75;
 
-export const FIXES_FOR_PACE = MIN_RIDING_LEGS + 1;
-
-// The steps between consecutive fixes in which the phone was surely riding.
-export function ridingLegs(track) {
-  return track
-    .slice(1)
-    .map((to, index) => {
-      const from = track[index];
-      const seconds = (to.takenAt - from.takenAt) / SECOND;
-      return { from, to, seconds, metres: distanceM(from, to) };
-    })
-    .filter(
-      ({ from, to, seconds, metres }) =>
-        metres > from.accuracy + to.accuracy && metres / seconds >= RIDING_MPS,
-    );
+export function legsOf(track) {
+  return track.slice(1).map((to, index) => legBetween(track[index], to));
 }
 
 // The ride that a track shows, or null if it shows none.
 export function rideOf(track) {
-  const legs = ridingLegs(track);
+  const legs = legsOf(track).filter(isRiding);
   if (legs.length < MIN_RIDING_LEGS) return null;
-  if (distanceM(track[0], track.at(-1)) < MIN_RIDE_M) return null;
+  const whole = legBetween(legs[0].from, track.at(-1));
+  if (whole.metres < MIN_RIDE_M) return null;
 
   const speeds = legs
     .map((leg) => leg.metres / leg.seconds)
     .sort((a, b) => a - b);
+  const isSteady =
+    legs.length === track.length - 1 &&
+    speeds[0] >= speeds.at(-1) * STEADY_SHARE;
   return {
-    lastFix: track.at(-1),
+    whole,
+    isExpress: isSteady && whole.seconds * SECOND >= NONSTOP_RUN,
+    lastFix: whole.to,
     lastLeg: legs.at(-1),
     paceMps: speeds[Math.floor(speeds.length / 2)],
   };
 }
 
-// How fast the last leg neared a place. Negative when it led away.
-export function closingMps({ lastLeg }, place) {
-  const gainedM = distanceM(lastLeg.from, place) - distanceM(lastLeg.to, place);
-  return gainedM / lastLeg.seconds;
+// How fast a leg neared a place. Negative when it led away.
+export function closingMps({ from, to, seconds }, place) {
+  return (distanceM(from, place) - distanceM(to, place)) / seconds;
 }
 
 export function expectedArrival(ride, place) {
-  if (!ride || closingMps(ride, place) <= 0) return Infinity;
-  const atPace = (distanceM(ride.lastFix, place) / ride.paceMps) * SECOND;
-  const delay = Math.max(0, atPace - NONSTOP_RUN) * STOPS_AND_BENDS;
-  return Math.round(ride.lastFix.takenAt + atPace + delay);
+  if (!ride) return Infinity;
+  const { whole, lastFix, lastLeg, paceMps, isExpress } = ride;
+  // One bend does not mean that the ride leads away.
+  if (closingMps(lastLeg, place) <= 0 && closingMps(whole, place) <= 0) {
+    return Infinity;
+  }
+
+  const atPace = (distanceM(lastFix, place) / paceMps) * SECOND;
+  const forStops = isExpress
+    ? 0
+    : Math.max(0, atPace - NONSTOP_RUN) * ADDED_BY_STOPS;
+  return Math.round(lastFix.takenAt + atPace + forStops);
 }

@@ -16,7 +16,7 @@ function nextMorning({ now, timeZone }) {
   ).toMillis();
 }
 
-export function pauseEnd(length, facts) {
+function pauseEnd(length, facts) {
   if (length === "hour") return facts.now + HOUR;
   if (length === "tomorrow") return nextMorning(facts);
   return null;

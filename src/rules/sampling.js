@@ -3,8 +3,8 @@ import { liveAlarms } from "./alarms";
 import { isOnFinalApproach } from "./arrival";
 import { pendingCalls } from "./calls";
 import { distanceM } from "./geo";
-import { isOnLinkedWifi } from "./presence";
 import { MINUTE } from "./time";
+import { isOnLinkedWifi } from "./zones";
 
 export const RATES = {
   saver: { intervalS: 300, accuracy: "low" },

@@ -1,16 +1,17 @@
 import { liveAlarms } from "./alarms";
-import { isWatching } from "./health";
-import { visitOf } from "./presence";
+import { isWatching } from "./service";
 import { isRefused } from "./sound/dndRule";
-import { failedSteps } from "./sound/outcome";
+import { failedTasks } from "./sound/outcome";
 import { rankSoundZones } from "./sound/profile";
+import { visitOf } from "./visits";
 
 // The ringer as a caller would find it, which can fall short of the zone's wish.
 function audibleRinger(zone, sound) {
   if (sound.profile.remindsOnly) return "untouched";
   const hasDnd = sound.profile.dndRule !== null && !isRefused(sound);
-  if (isRefused(sound) || (zone.ringerMode === "silent" && !hasDnd))
+  if (isRefused(sound) || (zone.ringerMode === "silent" && !hasDnd)) {
     return "vibrate";
+  }
   return zone.ringerMode === "normal" && hasDnd ? "dnd" : zone.ringerMode;
 }
 
@@ -19,7 +20,7 @@ function isRestoring(world) {
   if (world.sound?.profile !== null) return false;
   return (
     "ringerMode" in world.sound.owed ||
-    failedSteps(world.sound).length > 0 ||
+    failedTasks(world.sound).length > 0 ||
     !isWatching(world)
   );
 }

@@ -1,4 +1,4 @@
-// Times are milliseconds since the epoch, and so are these lengths.
+// Times are milliseconds since the epoch, and lengths are milliseconds.
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;

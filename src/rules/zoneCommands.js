@@ -1,14 +1,9 @@
+import { upsert } from "./collections";
+import { isClearOf } from "./exit";
 import { forgetFixes } from "./fixes";
 import { MAX_ZONES } from "./limits";
-import {
-  changeVisit,
-  isClearOf,
-  isOnLinkedWifi,
-  leave,
-  visitOf,
-} from "./presence";
-import { upsert } from "./world";
-import { borrowsSound } from "./zones";
+import { changeVisit, leave, visitOf } from "./visits";
+import { isOnLinkedWifi, borrowsSound } from "./zones";
 
 // Whether an edit took away the circle or the network that the visit rested on.
 function losesFooting(before, after, visit) {

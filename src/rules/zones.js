@@ -49,3 +49,7 @@ export function zoneEvent(type, zone, detail) {
     ...detail,
   };
 }
+
+export function isOnLinkedWifi(zone, wifi) {
+  return wifi.status === "named" && zone.ssids.includes(wifi.ssid);
+}

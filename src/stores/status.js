@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 import { situationOf } from "~/rules/situation";
-import { failedSteps } from "~/rules/sound/outcome";
+import { failedTasks } from "~/rules/sound/outcome";
 
 export default function createStatusStore({ monitor, send }) {
   return createStore(() => ({
@@ -13,7 +13,7 @@ export default function createStatusStore({ monitor, send }) {
       situation: situationOf(world),
       checkedAt: world.health?.checkedAt ?? null,
       gap: world.health?.gap ?? null,
-      failures: [...failedSteps(world.sound), ...monitor.failingParts()],
+      failures: [...failedTasks(world.sound), ...monitor.failingParts()],
     }),
     checkNow: () => monitor.wake({ promptsFix: true }),
     pause: (length) => send("pause", length),

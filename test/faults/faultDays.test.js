@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { without } from "~/rules/world";
+import { without } from "~/rules/collections";
 
 import { day } from "./days";
 import liveDay from "./liveDay";

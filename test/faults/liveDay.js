@@ -19,8 +19,9 @@ function actionsOf({ phone, command, saved }, choices) {
     move: phone.setPosition,
     wifi: phone.joinWifi,
     async edit({ id, changes }) {
-      if ((await saved()).zones.some((zone) => zone.id === id))
+      if ((await saved()).zones.some((zone) => zone.id === id)) {
         await ask("saveZone", { id, ...changes });
+      }
     },
     delete: (id) => ask("deleteZone", id),
     pause: (length) => ask("pause", length),

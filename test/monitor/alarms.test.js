@@ -50,12 +50,13 @@ describe("on a fast train", () => {
     );
   });
 
-  test("it rings when the path between two fixes crossed the circle", async () => {
+  test("it rings within 10 s when the path between two fixes crossed the circle", async () => {
     const { phone } = await startApp({ alarms: [stop] });
     await phone.deliverFix(before(1500));
     await phone.wait(MINUTE);
 
     await phone.deliverFix(past(1500));
+    await phone.wait(10 * SECOND);
 
     expect(phone.state.alert.body).toMatch(/may have just passed/);
   });
@@ -82,6 +83,44 @@ describe("when the signal ends", () => {
     await phone.wait((4000 / 15 - 60) * SECOND);
 
     expect(phone.state.alert.body).toMatch(/This is an estimate/);
+  });
+
+  test.each([
+    ["a wait at a station", (phone) => phone.wait(4 * MINUTE)],
+    [
+      "a bend",
+      (phone) => phone.rideTo(fromOffset(before(4000), { east: 600 }), 15),
+    ],
+  ])("just after %s, it still rings", async (_, lastThingSeen) => {
+    const { phone } = await startRideAt(before(12000));
+    await phone.rideTo(before(4000), 15);
+    await lastThingSeen(phone);
+
+    phone.setPosition(null);
+    await phone.wait((4000 / 15 - 60) * SECOND);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("on an express, a long tunnel gets no allowance for stops", async () => {
+    const { phone } = await startRideAt(before(80000));
+    await phone.rideTo(before(50000), 50);
+
+    phone.setPosition(null);
+    await phone.wait((50000 / 50 - 60) * SECOND);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("a quarter of an hour after the ride has ended, it does not ring", async () => {
+    const { phone, log } = await startRideAt(before(12000));
+    await phone.rideTo(before(4000), 15);
+    await phone.wait(15 * MINUTE);
+
+    phone.setPosition(null);
+    await phone.wait(HOUR);
+
+    expect(await log()).toEqual(["Armed My stop"]);
   });
 
   test("at a desk 2 km from the stop, an hour passes with no ring", async () => {
@@ -139,11 +178,15 @@ describe("with bad fixes", () => {
     expect(phone.playing).not.toBeNull();
   });
 
-  test("one stray fix halfway to the stop does not ring at a desk", async () => {
+  test.each([
+    ["halfway to the stop", before(1100)],
+    ["beyond the stop", past(700)],
+    ["on the stop but vague", { ...stop, accuracy: 1200 }],
+  ])("one stray fix %s does not ring at a desk", async (_, stray) => {
     const { phone, log } = await startRideAt(before(2000));
-    await phone.wait(100 * SECOND);
+    await phone.wait(350 * SECOND);
 
-    await phone.deliverFix(before(1100));
+    await phone.deliverFix(stray);
     await phone.wait(10 * MINUTE);
 
     expect(await log()).toEqual(["Armed My stop"]);
@@ -198,6 +241,15 @@ describe("Snooze", () => {
 
     phone.setPosition(fromOffset(phone.state.position, { east: 1500 }));
     await phone.wait(MINUTE);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("rings again on a bus that brushed the circle and looped out of it", async () => {
+    const { phone } = await startRinging();
+    await phone.press("Snooze");
+
+    await phone.goTo(fromOffset(before(300), { east: 700 }));
 
     expect(phone.playing).not.toBeNull();
   });
@@ -268,7 +320,7 @@ test("switching location off under an armed alarm raises an urgent notification"
 
   await phone.setAccess({ locationOn: false });
 
-  expect(phone.state.notices.alarm).toMatchObject({
+  expect(phone.state.notices.alarmsBlind).toMatchObject({
     title: "Your alarm may not ring",
     urgent: true,
   });

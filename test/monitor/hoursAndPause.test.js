@@ -15,8 +15,9 @@ async function changesDuring(phone, length) {
   const changes = [];
   let wasSilent = phone.sound.dnd;
   phone.subscribe(() => {
-    if (phone.sound.dnd !== wasSilent)
+    if (phone.sound.dnd !== wasSilent) {
       changes.push(new Date(phone.state.now).toISOString().slice(5, 16));
+    }
     wasSilent = phone.sound.dnd;
   });
   await phone.wait(length);

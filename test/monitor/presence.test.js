@@ -47,7 +47,7 @@ describe("entry", () => {
     expect(await log()).toEqual([]);
   });
 
-  test("a vehicle that is still inside a minute later has entered", async () => {
+  test("a vehicle that is still inside a minute later has entered, under the battery saver too", async () => {
     const { phone, log } = await startApp({ zones: [gym], state: LOW_BATTERY });
 
     await phone.goTo({ ...gym, speed: 10 });
@@ -82,6 +82,25 @@ describe("exit", () => {
     await deliverTwice(phone, fixAt);
 
     expect(phone.sound.dnd).toBe(true);
+  });
+
+  test("two stray fixes hours apart do not confirm each other", async () => {
+    const { phone } = await startInsideWork();
+    await phone.deliverFix(street);
+    await phone.wait(2 * HOUR);
+
+    await phone.deliverFix(street);
+
+    expect(phone.sound.dnd).toBe(true);
+  });
+
+  test("ten minutes of vague fixes that are all far away end a silent zone", async () => {
+    const { phone } = await startInsideWork();
+
+    phone.setPosition({ ...metresFrom(work, 20000), accuracy: 1500 });
+    await phone.wait(11 * MINUTE);
+
+    expect(phone.sound.dnd).toBe(false);
   });
 
   test("the same cached fix does not confirm itself", async () => {
@@ -158,6 +177,18 @@ describe("Wi-Fi", () => {
     await phone.wait(HOUR);
 
     expect((await saved()).visits.home.inside).toBe(true);
+  });
+
+  test("on a phone that can never take a fix, Home ends so that it can begin again", async () => {
+    const { phone, saved } = await startOnWifi({
+      zones: [{ ...home, ssids: ["WorkNet"] }],
+      access: { playServices: false },
+    });
+
+    await phone.joinWifi(null);
+    await phone.wait(HOUR);
+
+    expect((await saved()).visits).toEqual({});
   });
 
   test("a fix inside keeps Office after the network has dropped", async () => {
@@ -274,6 +305,15 @@ describe("when the phone cannot be watched", () => {
       );
     },
   );
+
+  test("that notification goes when location is back", async () => {
+    const { phone } = await startInsideWork();
+    await phone.setAccess({ locationOn: false });
+
+    await phone.setAccess({ locationOn: true });
+
+    expect(phone.state.notices).toEqual({});
+  });
 
   test("without background location, a notification's button restores the sound", async () => {
     const { phone } = await startApp({

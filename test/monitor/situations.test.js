@@ -188,3 +188,20 @@ test("a failing part of the phone is logged once and does not stop the alarm", a
     "Could not read the battery",
   ]);
 });
+
+test("a disk that fills halfway through a wake does not lose the Save Me call", async () => {
+  const { phone, db } = await startApp({
+    zones: [workWithWifi, { ...party, ssids: ["WorkNet"] }],
+  });
+  const { withTransactionAsync } = db;
+  const saves = jest
+    .spyOn(db, "withTransactionAsync")
+    .mockImplementationOnce(withTransactionAsync)
+    .mockRejectedValue(new Error("disk is full"));
+  await phone.joinWifi("WorkNet");
+
+  saves.mockRestore();
+  await phone.wait(MINUTE);
+
+  expect(phone.playing.sound).toBe("ringtone");
+});

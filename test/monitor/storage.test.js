@@ -109,8 +109,9 @@ test("a name that looks like a placeholder is shown as it was written", async ()
 test("the log keeps the last 200 events", async () => {
   const { db, log } = await startApp();
 
-  for (let count = 1; count <= 205; count += 1)
+  for (let count = 1; count <= 205; count += 1) {
     await logRepo.add(db, { type: "entered", name: count }, 0);
+  }
 
   const lines = await log();
   expect([lines.length, lines[0], lines.at(-1)]).toEqual([

@@ -168,7 +168,7 @@ describe("over the lock screen", () => {
     ).toBeNull();
   });
 
-  test("Back does nothing", async () => {
+  test("the Back button is held", async () => {
     const { phone } = await renderRinging();
 
     expect(phone.state.isBackHeld).toBe(true);

@@ -32,7 +32,7 @@ test("one tap asks for the exemption, and the status follows", async () => {
 });
 
 test.each([
-  ["Open auto-start settings", "autoStart"],
+  ["Open auto-start", "autoStart"],
   ["Fix: Exact alarms", "exactAlarms"],
   ["Fix: Full-screen alerts", "fullScreen"],
   ["Fix: Pause if unused", "keptWhenUnused"],

@@ -59,6 +59,7 @@ test("the same contact is not added twice", async () => {
   await tap("Add");
 
   expect(screen.getByText("Nursery is already a VIP.")).toBeOnTheScreen();
+  expect(screen.getAllByText("Nursery")).toHaveLength(1);
 });
 
 test("a contact who could not be starred is not listed", async () => {

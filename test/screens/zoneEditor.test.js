@@ -80,7 +80,7 @@ test("a latitude may have a decimal comma", async () => {
   expect((await savedZone()).lat).toBe(48.85);
 });
 
-test("a zone can be saved again under its own name", async () => {
+test("a saved zone's priority can be changed", async () => {
   const { saved } = await renderApp({ zones: [work] });
   await tap(/Silent · Media off/);
 
@@ -242,8 +242,15 @@ describe("days and hours", () => {
   test("need at least one day", async () => {
     await startWithHours();
 
-    for (const day of ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday"])
+    for (const day of [
+      "Monday",
+      "Tuesday",
+      "Wednesday",
+      "Thursday",
+      "Friday",
+    ]) {
       await tap(day);
+    }
     await tap("Save");
 
     expect(screen.getByText("Choose at least one day.")).toBeOnTheScreen();

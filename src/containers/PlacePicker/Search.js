@@ -3,6 +3,7 @@ import { Searchbar } from "react-native-paper";
 
 import Row from "~/components/Row";
 import Warning from "~/components/Warning";
+import { distanceM } from "~/rules/geo";
 import { useWords } from "~/stores";
 import { themedStyles } from "~/theme";
 
@@ -18,11 +19,20 @@ const NOTES = {
   offEarth: { icon: "map-search-outline" },
 };
 
-export default function Search({ onFound }) {
+export default function Search({ position, onFound }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const search = useSearch(onFound);
   const note = NOTES[search.status];
+
+  // The phone names a result only by the words typed, so this shows up a namesake.
+  const whereIs = (place) =>
+    position
+      ? t("search.away", {
+          distance: words.distance(distanceM(position, place)),
+        })
+      : words.place(place);
 
   function choose(place) {
     Keyboard.dismiss();
@@ -62,6 +72,7 @@ export default function Search({ onFound }) {
               key={`${place.lat},${place.lng}`}
               icon="map-marker"
               title={place.label}
+              subtitle={whereIs(place)}
               onPress={() => choose(place)}
             />
           ))}

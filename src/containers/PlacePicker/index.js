@@ -82,7 +82,7 @@ export default function PlacePicker({ purpose, editing, onPick }) {
           />
         </View>
       )}
-      <Search onFound={dropPinAndShow} />
+      <Search position={view.position} onFound={dropPinAndShow} />
     </View>
   );
 }

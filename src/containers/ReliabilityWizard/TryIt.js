@@ -1,12 +1,13 @@
 import ActionButton from "~/components/ActionButton";
 import Card from "~/components/Card";
 import Hint from "~/components/Hint";
+import { PLANNED_CALL_ID } from "~/rules/calls";
 import { TRIAL_DELAY } from "~/rules/trialAlarm";
 import { useAlerts, useMessages, useSettings, useWords } from "~/stores";
 
 export default function TryIt() {
   const { t } = useWords();
-  const { planTrialAlarm, planCall } = useAlerts();
+  const { pendingCalls, planTrialAlarm, planCall } = useAlerts();
   const lastCaller = useSettings((settings) => settings.lastCaller);
   const say = useMessages((messages) => messages.say);
 
@@ -27,6 +28,7 @@ export default function TryIt() {
         mode="outlined"
         icon="phone-in-talk"
         label={t("reliability.tryCall")}
+        disabled={pendingCalls.some(({ id }) => id === PLANNED_CALL_ID)}
         onPress={() =>
           announce(planCall({ ...lastCaller, delay: TRIAL_DELAY }))
         }

@@ -1,4 +1,4 @@
-import { without } from "../world";
+import { without } from "../collections";
 import { RINGER_SETTINGS } from "./levels";
 import { isOpen, mark } from "./writes";
 
@@ -10,11 +10,11 @@ export function mustSwitchOn(sound, { restartedAt, dndRuleDroppedAt }) {
 }
 
 // The ringer can be neither read nor written from under the rule.
-export function mustSwitchOff(sound) {
+export function mustSwitchOff(sound, facts) {
   if (sound.dndRuleOnAt === null) return false;
   return (
     !sound.profile?.dndRule ||
-    RINGER_SETTINGS.some((setting) => isOpen(sound, setting))
+    RINGER_SETTINGS.some((setting) => isOpen(sound, setting, facts))
   );
 }
 

@@ -1,8 +1,9 @@
 import isEqual from "fast-deep-equal";
 
-import { withEvent, without } from "../world";
+import { withEvent } from "../world";
 import { zoneEvent } from "../zones";
-import { RINGER_SETTINGS } from "./levels";
+import { isRefused } from "./dndRule";
+import { MEDIA_SETTINGS, RINGER_SETTINGS } from "./levels";
 import { profileOf, rankSoundZones } from "./profile";
 
 const UNTOUCHED = {
@@ -13,7 +14,8 @@ const UNTOUCHED = {
   // Levels from a finished snapshot that are not back on the phone yet.
   owed: {},
   // For each setting, and for "dndOn" and "dndOff": "done", "failed", "waiting"
-  // for the user's Do Not Disturb to end, or "hidden" by the ringer's mode.
+  // for the user's Do Not Disturb to end, "covered" by both that and our rule,
+  // or "hidden" by the ringer's mode.
   progress: {},
   // Each level as the app last left it, to tell a later change by hand.
   seen: {},
@@ -30,14 +32,30 @@ function endSnapshot(sound) {
   return { ...sound, snapshot: null, owed: sound.snapshot.levels };
 }
 
-function handOver(sound, profile, now) {
-  const bothLeaveMedia =
-    sound.profile?.mediaVol === null && profile?.mediaVol === null;
-  const progress = bothLeaveMedia
-    ? without(sound.progress, ...RINGER_SETTINGS, "dndOn", "dndOff")
-    : {};
-  const next = { ...sound, profile, progress };
+// What the new profile asks no differently is not written again, so that a
+// change by hand survives an unrelated edit.
+function keptProgress(sound, profile) {
+  if (!sound.profile || !profile) return {};
+  const same = (...fields) =>
+    fields.every((field) => sound.profile[field] === profile[field]);
+  const keepsRinger =
+    same("zoneId", "ringerMode", "ringerVol", "isQuiet") && !isRefused(sound);
+  const keepsMedia =
+    same("mediaVol") && (same("zoneId") || profile.mediaVol === null);
 
+  const kept = [
+    ...(keepsRinger ? RINGER_SETTINGS : []),
+    ...(keepsMedia ? MEDIA_SETTINGS : []),
+  ];
+  return Object.fromEntries(
+    kept
+      .filter((setting) => sound.progress[setting] === "done")
+      .map((setting) => [setting, "done"]),
+  );
+}
+
+function handOver(sound, profile, now) {
+  const next = { ...sound, profile, progress: keptProgress(sound, profile) };
   if (profile?.borrows && !sound.snapshot) return takeSnapshot(next, now);
   if (!profile && sound.snapshot) return endSnapshot(next);
   return next;
@@ -63,6 +81,13 @@ export function dropIfFinished(sound) {
     sound.dndRuleOnAt === null &&
     Object.keys(sound.owed).length === 0;
   return isFinished ? null : sound;
+}
+
+export function giveUpRestore(world) {
+  return {
+    ...world,
+    sound: world.sound && dropIfFinished({ ...world.sound, owed: {} }),
+  };
 }
 
 // Gives the sound to the winning zone, or back to the user.

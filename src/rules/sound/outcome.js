@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 import { withEvent } from "../world";
 import { zoneEvent } from "../zones";
 import { mustSwitchOff, mustSwitchOn } from "./dndRule";
@@ -8,24 +10,24 @@ import { openSettings } from "./writes";
 export function hasSoundWork(sound, facts) {
   if (!sound || !facts.canControlSound) return false;
   return (
-    mustSwitchOff(sound) ||
+    mustSwitchOff(sound, facts) ||
     mustSwitchOn(sound, facts) ||
     openSettings(sound, facts).length > 0
   );
 }
 
-function stepsThatAre(outcome, sound) {
+function tasksThatAre(outcome, sound) {
   const progress = sound?.progress ?? {};
-  return Object.keys(progress).filter((step) => progress[step] === outcome);
+  return Object.keys(progress).filter((task) => progress[task] === outcome);
 }
 
-export function failedSteps(sound) {
-  return stepsThatAre("failed", sound);
+export function failedTasks(sound) {
+  return tasksThatAre("failed", sound);
 }
 
-function stepsThatBecame(outcome, before, after) {
-  return stepsThatAre(outcome, after).filter(
-    (step) => before.progress[step] !== outcome,
+function tasksThatBecame(outcome, before, after) {
+  return tasksThatAre(outcome, after).filter(
+    (task) => before.progress[task] !== outcome,
   );
 }
 
@@ -34,7 +36,7 @@ function shortfall(zone, sound, { access }) {
   if (usesDnd(zone) && !access.dnd) {
     return zone.ringerMode === "silent" ? "vibrateForSilent" : "noDndAccess";
   }
-  if (!("ringerMode" in sound.seen)) return "ownDnd";
+  if (sound.progress.ringerMode === "covered") return "ownDnd";
   if (sound.seen.ringerMode === "silent") return "muted";
   return null;
 }
@@ -47,18 +49,21 @@ function successEvent({ sound, zones }, facts) {
   });
 }
 
-// Logs what a round of writes really did. `errors` holds messages by step.
+// Logs what a round of writes really did. `errors` holds messages by task.
 export function reportSound(world, facts, { before, errors }) {
-  const events = stepsThatBecame("failed", before, world.sound).map((step) => ({
-    type: step === "dndOn" ? "dndRefused" : "soundFailed",
-    step,
-    error: errors[step] ?? null,
+  const events = tasksThatBecame("failed", before, world.sound).map((task) => ({
+    type: task === "dndOn" ? "dndRefused" : "soundFailed",
+    task,
+    error: errors[task] ?? null,
   }));
-  if (stepsThatBecame("waiting", before, world.sound).length > 0) {
+  if (tasksThatBecame("waiting", before, world.sound).length > 0) {
     events.push({ type: "ringerWaits" });
   }
-  if (!hasSoundWork(world.sound, facts))
+  const isRepeat =
+    before.profile && isEqual(before.progress, world.sound.progress);
+  if (!isRepeat && !hasSoundWork(world.sound, facts)) {
     events.push(successEvent(world, facts));
+  }
 
   return events.reduce(withEvent, {
     ...world,

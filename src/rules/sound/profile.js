@@ -1,4 +1,4 @@
-import { visitOf } from "../presence";
+import { visitOf } from "../visits";
 import { borrowsSound } from "../zones";
 
 // The active sound zones, the winner first.

@@ -1,4 +1,5 @@
-import { without } from "../world";
+import { without } from "../collections";
+import { MINUTE } from "../time";
 import {
   levelOf,
   RINGER_SETTINGS,
@@ -6,11 +7,14 @@ import {
   wantedLevel,
 } from "./levels";
 
-export function mark(sound, step, outcome) {
-  return { ...sound, progress: { ...sound.progress, [step]: outcome } };
+// The end of the user's Do Not Disturb shows only if our rule is lifted to look.
+const LOOK_UNDER_RULE = 5 * MINUTE;
+
+export function mark(sound, task, outcome) {
+  return { ...sound, progress: { ...sound.progress, [task]: outcome } };
 }
 
-function see(sound, setting, level) {
+function noteLevel(sound, setting, level) {
   return { ...sound, seen: { ...sound.seen, [setting]: level } };
 }
 
@@ -21,25 +25,27 @@ function settle(sound, setting) {
   };
 }
 
-export function isOpen(sound, setting) {
-  return sound.profile
-    ? sound.progress[setting] !== "done"
-    : setting in sound.owed;
+export function isOpen(sound, setting, { now, isRingerNormal }) {
+  const outcome = sound.progress[setting];
+  if (outcome === "hidden") return isRingerNormal;
+  if (outcome === "covered") {
+    return now - (sound.dndRuleOnAt ?? 0) >= LOOK_UNDER_RULE;
+  }
+  return sound.profile ? outcome !== "done" : setting in sound.owed;
 }
 
 // The ring volume can be set only while the ringer is normal: so after the
 // mode on the way to normal, and before it on the way to vibrate.
-export function openSettings(sound, { audioOutput, inCall, isRingerNormal }) {
+export function openSettings(sound, facts) {
   const ringer =
     targetRingerMode(sound) === "normal"
       ? ["ringerMode", "ringerStep"]
       : ["ringerStep", "ringerMode"];
   // During a call the media level may be the earpiece's, so media waits.
-  const media = inCall ? [] : [audioOutput];
-  const isOutOfReach = (setting) =>
-    sound.progress[setting] === "hidden" && !isRingerNormal;
-  return [...ringer, ...media].filter(
-    (setting) => isOpen(sound, setting) && !isOutOfReach(setting),
+  const media = facts.inCall ? [] : [facts.audioOutput];
+
+  return [...ringer, ...media].filter((setting) =>
+    isOpen(sound, setting, facts),
   );
 }
 
@@ -71,10 +77,7 @@ function passOverHidden(sound, setting, phone) {
   if (!phone.dndOn) return passOverRingVolume(sound);
   const isOurDnd = sound.dndRuleOnAt !== null;
   if (isOurDnd) return sound;
-  // Under our own rule, the end of the user's Do Not Disturb cannot be seen.
-  return sound.profile?.dndRule
-    ? settle(sound, setting)
-    : mark(sound, setting, "waiting");
+  return mark(sound, setting, sound.profile?.dndRule ? "covered" : "waiting");
 }
 
 // Returns the level to write, if any, and the state to save before writing it.
@@ -86,7 +89,10 @@ export function planWrite(sound, setting, phone) {
   const next = remember(sound, setting, present);
   const level = wantedLevel(next, setting, phone) ?? present;
   if (level === present || wasChangedByHand(next, setting, present)) {
-    return { sound: settle(see(next, setting, present), setting), level: null };
+    return {
+      sound: settle(noteLevel(next, setting, present), setting),
+      level: null,
+    };
   }
   // If the process dies mid-write, the result must not pass for the user's doing.
   return { sound: { ...next, seen: without(next.seen, setting) }, level };
@@ -95,7 +101,7 @@ export function planWrite(sound, setting, phone) {
 export function checkWrite(sound, setting, level, phone) {
   const present = levelOf(setting, phone);
   if (present === null) return sound;
-  const next = see(sound, setting, present);
+  const next = noteLevel(sound, setting, present);
   return present === level
     ? settle(next, setting)
     : mark(next, setting, "failed");

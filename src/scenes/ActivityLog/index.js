@@ -14,8 +14,9 @@ import EventRow from "./EventRow";
 function groupByDay(events, { startOfDay }) {
   const days = [];
   for (const event of events) {
-    if (event.at < (days.at(-1)?.start ?? Infinity))
+    if (event.at < (days.at(-1)?.start ?? Infinity)) {
       days.push({ start: startOfDay(event.at), data: [] });
+    }
     days.at(-1).data.push(event);
   }
   return days;

@@ -11,8 +11,9 @@ import { useAlarms, useWords } from "~/stores";
 
 function stateLabel(alarm, latestFix, { t, distance }) {
   if (alarm.state === "disarmed") return t("alarms.disarmed");
-  if (alarm.state === "ringing")
+  if (alarm.state === "ringing") {
     return t(alarm.snoozeUntil ? "alarms.snoozed" : "alarms.ringing");
+  }
   return latestFix
     ? t("alarms.armedAway", { distance: distance(distanceM(alarm, latestFix)) })
     : t("alarms.armedLocating");
@@ -22,7 +23,7 @@ export default function AlarmRow({ alarm }) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { latestFix, askToArm, disarm } = useAlarms();
+  const { latestFix, isFixFresh, askToArm, disarm } = useAlarms();
   const [isArming, setArming] = useState(false);
   const isOff = alarm.state === "disarmed";
 
@@ -58,7 +59,7 @@ export default function AlarmRow({ alarm }) {
         <Tag
           tone={isOff ? "neutral" : "good"}
           icon={isOff ? "bell-off-outline" : "bell-ring"}
-          label={stateLabel(alarm, latestFix, words)}
+          label={stateLabel(alarm, isFixFresh ? latestFix : null, words)}
         />
       </Row>
     </Card>

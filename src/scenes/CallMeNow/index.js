@@ -4,9 +4,9 @@ import Card from "~/components/Card";
 import Choices from "~/components/Choices";
 import Hint from "~/components/Hint";
 import AccessWarning from "~/containers/AccessWarning";
+import CallerFields from "~/containers/CallerFields";
 import FormControl from "~/containers/FormControl";
 import FormPage from "~/containers/FormPage";
-import FormText from "~/containers/FormText";
 import useCheckedForm from "~/hooks/useCheckedForm";
 import { CALL_DELAYS } from "~/rules/calls";
 import { ringingProblems } from "~/rules/problems";
@@ -54,12 +54,7 @@ export default function CallMeNow() {
           <Hint>{t("call.whenText")}</Hint>
         </Card>
         <Card title={t("call.who")}>
-          <FormText
-            name="callerName"
-            label={t("call.callerName")}
-            autoCapitalize="words"
-          />
-          <FormText name="callerLabel" label={t("call.callerLabel")} />
+          <CallerFields nameField="callerName" labelField="callerLabel" />
         </Card>
       </FormPage>
     </FormProvider>

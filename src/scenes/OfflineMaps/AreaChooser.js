@@ -22,8 +22,9 @@ export default function AreaChooser() {
   const [bounds, setBounds] = useState(null);
 
   function obstacle() {
-    if (progress !== null)
+    if (progress !== null) {
       return t("offline.progress", { percent: Math.round(progress * 100) });
+    }
     if (!isOnline) return t("offline.noConnection");
     if (bounds && measureArea(bounds).spanM <= MAX_AREA_SPAN_M) return null;
     return t("offline.tooLarge", { distance: distance(MAX_AREA_SPAN_M) });
@@ -33,7 +34,7 @@ export default function AreaChooser() {
     <View style={styles.chooser}>
       <PlacesMap view={view} onBoundsChange={setBounds} />
       <View style={styles.sheet}>
-        <Hint aria-live="polite">{obstacle() ?? t("offline.howTo")}</Hint>
+        <Hint>{obstacle() ?? t("offline.howTo")}</Hint>
         {progress !== null && (
           <View>
             <ProgressBar progress={progress} />

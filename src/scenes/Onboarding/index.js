@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { ProgressBar, useTheme } from "react-native-paper";
 
@@ -28,17 +27,18 @@ function stepsFor({ canControlSound, runsOwnService }) {
   ].filter(Boolean);
 }
 
-export default function Onboarding() {
+// Each step is a screen of the stack, so that Back goes to the one before.
+export default function Onboarding({ navigation, route }) {
   const { t } = useWords();
   const { colors, dark } = useTheme();
   const steps = stepsFor(useDevice().abilities);
   const change = useSettings((settings) => settings.change);
-  const [index, setIndex] = useState(0);
+  const index = route.params?.index ?? 0;
   const { Step, ...stepProps } = steps[index];
 
   const next = () =>
     index + 1 < steps.length
-      ? setIndex(index + 1)
+      ? navigation.push("Onboarding", { index: index + 1 })
       : change({ onboardingDone: true });
 
   return (
@@ -53,7 +53,7 @@ export default function Onboarding() {
           })}
         />
       </View>
-      <Step key={index} {...stepProps} onNext={next} />
+      <Step {...stepProps} onNext={next} />
     </>
   );
 }

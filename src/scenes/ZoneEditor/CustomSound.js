@@ -44,6 +44,9 @@ export default function CustomSound({ sound }) {
           label={t("zoneEditor.ringerVolume")}
         />
       )}
+      {sound.ringerMode === "normal" && sound.ringerVol === 0 && (
+        <Hint>{t("zoneEditor.quietestRing")}</Hint>
+      )}
       {sound.ringerMode === "silent" && !sound.dnd && (
         <Hint>{t("zoneEditor.silentUsesDnd")}</Hint>
       )}

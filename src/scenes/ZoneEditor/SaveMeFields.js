@@ -1,5 +1,6 @@
 import Card from "~/components/Card";
 import Hint from "~/components/Hint";
+import CallerFields from "~/containers/CallerFields";
 import FormText from "~/containers/FormText";
 import { useWords } from "~/stores";
 
@@ -13,12 +14,7 @@ export default function SaveMeFields() {
         label={t("zoneEditor.minutes")}
         keyboardType="number-pad"
       />
-      <FormText
-        name="fakeCallerName"
-        label={t("call.callerName")}
-        autoCapitalize="words"
-      />
-      <FormText name="fakeCallerLabel" label={t("call.callerLabel")} />
+      <CallerFields nameField="fakeCallerName" labelField="fakeCallerLabel" />
     </Card>
   );
 }

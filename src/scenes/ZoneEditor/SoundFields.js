@@ -25,8 +25,9 @@ export default function SoundFields() {
 
   // Custom starts from whichever preset was chosen before it.
   function fillInPreset(name) {
-    for (const [field, value] of Object.entries(PRESETS[name] ?? {}))
+    for (const [field, value] of Object.entries(PRESETS[name] ?? {})) {
       setValue(field, value, { shouldDirty: true });
+    }
   }
 
   return (

@@ -15,10 +15,11 @@ export default function PauseButton() {
     pause(length);
   }
 
-  if (situation.pause)
+  if (situation.pause) {
     return (
       <ActionButton icon="play" label={t("pause.resume")} onPress={resume} />
     );
+  }
   if (!situation.hasSoundZones) return null;
   return (
     <>

@@ -18,7 +18,7 @@ export default function RightNow() {
 
   return (
     <Card>
-      <View style={styles.texts}>
+      <View aria-live="polite" style={styles.texts}>
         <Text
           variant="titleSmall"
           role="heading"
@@ -26,7 +26,7 @@ export default function RightNow() {
         >
           {t("now.title")}
         </Text>
-        <Text variant="titleLarge" aria-live="polite" style={styles.headline}>
+        <Text variant="titleLarge" style={styles.headline}>
           {headline}
         </Text>
         {details.map((detail) => (

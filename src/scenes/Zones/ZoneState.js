@@ -15,11 +15,13 @@ function Countdown({ to }) {
 export default function ZoneState({ visit }) {
   const { t } = useWords();
   if (visit.saveMeFireAt !== null) return <Countdown to={visit.saveMeFireAt} />;
-  if (visit.saveMeFired)
+  if (visit.saveMeFired) {
     return <Tag tone="neutral" icon="check" label={t("zones.doneForVisit")} />;
-  if (visit.activeSince === null)
+  }
+  if (visit.activeSince === null) {
     return (
       <Tag tone="neutral" icon="clock-outline" label={t("zones.outOfHours")} />
     );
+  }
   return <Tag icon="record-circle-outline" label={t("zones.active")} />;
 }
