@@ -1,3 +1,4 @@
+import { distanceM } from "./geo";
 import { MINUTE } from "./time";
 import { canReach, extendTrack } from "./track";
 
@@ -5,6 +6,8 @@ import { canReach, extendTrack } from "./track";
 export const FIX_LIFETIME = 5 * MINUTE;
 // Vaguer than this is a cell mast's guess, which cannot place the phone.
 const GOOD_FIX_M = 200;
+// Further than any train goes between two polls.
+const LEAP_M = 10000;
 
 export function isGood(fix) {
   return fix.accuracy <= GOOD_FIX_M;
@@ -25,6 +28,13 @@ function isFrozen(fix, previous) {
   );
 }
 
+function isSurprising(fix, previous) {
+  if (!previous) return false;
+  return (
+    distanceM(previous, fix) > LEAP_M || (isGood(previous) && !isGood(fix))
+  );
+}
+
 export function acceptFix(world, reported, now) {
   const { latestFix, track } = world;
   const fix = { ...reported, takenAt: Math.min(reported.takenAt, now) };
@@ -34,12 +44,11 @@ export function acceptFix(world, reported, now) {
   const known = [latestFix, track.at(-1)].filter(Boolean);
   const hasJumped =
     known.length > 0 && !known.some((from) => canReach(from, fix));
-  const hasTurnedVague =
-    latestFix !== null && isGood(latestFix) && !isGood(fix);
+
   const joinsTrack = isGood(fix) && !hasJumped && !isFrozen(fix, latestFix);
   return {
     ...world,
-    latestFix: { ...fix, isSuspect: hasJumped || hasTurnedVague },
+    latestFix: { ...fix, isSuspect: hasJumped || isSurprising(fix, latestFix) },
     track: joinsTrack ? extendTrack(track, fix) : track,
   };
 }
