@@ -1,3 +1,5 @@
+const os = require("os");
+
 const failOnWarnings = "<rootDir>/test/support/failOnWarnings.js";
 
 const onPhone = {
@@ -13,13 +15,17 @@ const onPhone = {
   },
   transformIgnorePatterns: [
     "/node_modules/(?!(@?react-native|@?expo|jest-expo|@react-navigation|color))",
-    "/node_modules/@react-native/babel-preset/",
+    // Babel's own plugins, and large libraries that come compiled.
+    "/node_modules/(@react-native/(babel-|codegen)|react-native-worklets/plugin)",
+    "/node_modules/react-native-(paper|paper-dates|svg)/lib/commonjs/",
   ],
 };
 
 module.exports = {
   // The first screen test of a cold run waits for React Native to compile.
   testTimeout: 90000,
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.min(4, os.availableParallelism()),
   projects: [
     {
       displayName: "Node",
