@@ -13,13 +13,12 @@ const LINE_CHECK = 10 * SECOND;
 // A failed device call should not wait a quarter of an hour for the heartbeat.
 export const RETRY = MINUTE;
 
-function zoneTimes(world, facts) {
+function zoneTimes(world) {
   return zonesInside(world).flatMap((zone) => {
     const { wifiLostAt, saveMeFireAt } = visitOf(world, zone);
     return [
       wifiLostAt && wifiLostAt + WIFI_GRACE,
       saveMeFireAt && saveMeFireAt - FINAL_COUNTDOWN,
-      zone.hours && nextHoursChange(zone.hours, facts),
     ];
   });
 }
@@ -38,7 +37,8 @@ export function nextCheckAt(world, facts, hasFaults) {
 
   const times = [
     ...visitFixTimes(world),
-    ...zoneTimes(world, facts),
+    ...zoneTimes(world),
+    nextHoursChange(world, facts),
     world.pause?.until,
     presentAlert(world)?.endsAt,
     watchesLine && now + LINE_CHECK,

@@ -10,6 +10,9 @@ export const WORKING_HOURS = {
   end: 17 * 60 + 30,
 };
 
+const DAY_MINUTES = 24 * 60;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+
 export function endsNextDay({ start, end }) {
   return end <= start;
 }
@@ -18,36 +21,53 @@ export function toClockTime(minutes) {
   return { hour: Math.floor(minutes / 60), minute: minutes % 60 };
 }
 
-// The stretch of a zone's hours that is running now, or else the next one.
+// When the clocks go back, the hour that comes again counts as over.
+function wallClock({ now, timeZone }) {
+  const clock = DateTime.fromMillis(now, { zone: timeZone });
+  const isRepeat = clock.minus({ hours: 1 }).hour === clock.hour;
+  return clock.set({
+    minute: isRepeat ? 59 : clock.minute,
+    second: 0,
+    millisecond: 0,
+  });
+}
+
 // An overnight stretch belongs to the day on which it starts.
-function comingStretch(hours, { now, timeZone }) {
-  // Counted from midnight, so that a time in a repeated hour is always its first.
-  const today = DateTime.fromMillis(now, { zone: timeZone }).startOf("day");
-  const instant = (daysAhead, minutes) =>
-    today.plus({ days: daysAhead }).set(toClockTime(minutes)).toMillis();
-
-  for (let daysAhead = -1; daysAhead <= 7; daysAhead += 1) {
-    const weekday = WEEKDAYS.at((today.weekday - 1 + daysAhead) % 7);
-    if (!hours.days.includes(weekday)) continue;
-    const end = instant(daysAhead + (endsNextDay(hours) ? 1 : 0), hours.end);
-    if (end > now) return { start: instant(daysAhead, hours.start), end };
-  }
-  throw new Error("A zone's hours must name at least one day.");
+function isWithinHours(hours, { weekday, hour, minute }) {
+  const length =
+    hours.end - hours.start + (endsNextDay(hours) ? DAY_MINUTES : 0);
+  return hours.days.some((day) => {
+    const sinceStart =
+      (weekday - day) * DAY_MINUTES + hour * 60 + minute - hours.start;
+    return (sinceStart + WEEK_MINUTES) % WEEK_MINUTES < length;
+  });
 }
 
-function isWithinHours(hours, facts) {
-  return hours === null || comingStretch(hours, facts).start <= facts.now;
-}
+// When the clock next shows the start or end of a zone that the phone is in.
+export function nextHoursChange(world, facts) {
+  const edges = zonesInside(world).flatMap(({ hours }) =>
+    hours ? [hours.start, hours.end] : [],
+  );
+  if (edges.length === 0) return null;
 
-export function nextHoursChange(hours, facts) {
-  const { start, end } = comingStretch(hours, facts);
-  return start > facts.now ? start : end;
+  const clock = wallClock(facts);
+  const laterToday = edges.filter(
+    (edge) => edge > clock.hour * 60 + clock.minute,
+  );
+  const next =
+    laterToday.length > 0
+      ? clock.set(toClockTime(Math.min(...laterToday)))
+      : clock.plus({ days: 1 }).set(toClockTime(Math.min(...edges)));
+  return next.toMillis();
 }
 
 // A zone is active while the phone is inside it during its hours.
 export function updateActiveZones(world, facts) {
-  return zonesInside(world).reduce((next, zone) => {
-    const activeSince = isWithinHours(zone.hours, facts)
+  const zones = zonesInside(world);
+  const clock = zones.some(({ hours }) => hours) ? wallClock(facts) : null;
+  return zones.reduce((next, zone) => {
+    const isActive = !zone.hours || isWithinHours(zone.hours, clock);
+    const activeSince = isActive
       ? (visitOf(world, zone).activeSince ?? facts.now)
       : null;
     return changeVisit(next, zone, { activeSince });

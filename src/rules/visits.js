@@ -32,7 +32,11 @@ export function zonesInside(world) {
 }
 
 export function changeVisit(world, zone, changes) {
-  const visit = { ...visitOf(world, zone), ...changes };
+  const before = visitOf(world, zone);
+  if (Object.keys(changes).every((field) => changes[field] === before[field])) {
+    return world;
+  }
+  const visit = { ...before, ...changes };
   return { ...world, visits: { ...world.visits, [zone.id]: visit } };
 }
 
