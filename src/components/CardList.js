@@ -9,6 +9,7 @@ export default function CardList({ data, ...props }) {
     <FlatList
       data={data}
       initialNumToRender={7}
+      windowSize={5}
       contentContainerStyle={[
         PAGE_CONTENT,
         data.length > 0 && { paddingBottom: ADD_BUTTON_CLEARANCE },

@@ -1,5 +1,7 @@
 import { WEEKDAYS } from "~/rules/hours";
 
+const MOST_NAMES = 3;
+
 // The field of an event that picks among its wordings.
 const VARIANT_FIELDS = {
   entered: "source",
@@ -63,15 +65,24 @@ function headlineOf({ inForce, pause, isRestoring }, { t, time }) {
   });
 }
 
+function listSome(names, t) {
+  const shown = names.slice(0, MOST_NAMES).join(", ");
+  const more = names.length - MOST_NAMES;
+  return more > 0 ? t("common.andMore", { names: shown, more }) : shown;
+}
+
 export function describeSituation(situation, words) {
   const { outranked, armedLabels } = situation;
   const details = [
     outranked.length > 0 &&
       words.t("now.outranked", {
-        names: outranked.map((zone) => zone.name).join(", "),
+        names: listSome(
+          outranked.map((zone) => zone.name),
+          words.t,
+        ),
       }),
     armedLabels.length > 0 &&
-      words.t("now.armed", { names: armedLabels.join(", ") }),
+      words.t("now.armed", { names: listSome(armedLabels, words.t) }),
   ];
   return {
     headline: headlineOf(situation, words),

@@ -8,6 +8,8 @@ import PositionDot, { POSITION_DOT_SIZE } from "~/components/PositionDot";
 
 import { gridCell, projection } from "./camera";
 
+const LABEL_HEIGHT = 24;
+
 function lineOffsets(through, spacing, length) {
   const first = through % spacing;
   return Array.from(
@@ -25,6 +27,20 @@ function gridPath(through, spacing, { width, height }) {
 
 function isInView({ x, y, r }, { width, height }) {
   return x + r > 0 && x - r < width && y + r > 0 && y - r < height;
+}
+
+// Of labels that would cover each other, only the first is shown.
+function legibleLabels(shapes) {
+  const shown = [];
+  for (const shape of shapes.filter(({ name }) => name)) {
+    const isCovered = shown.some(
+      ({ x, y }) =>
+        Math.abs(x - shape.x) < PLACE_LABEL_WIDTH / 2 &&
+        Math.abs(y - shape.y) < LABEL_HEIGHT,
+    );
+    if (!isCovered) shown.push(shape);
+  }
+  return shown;
 }
 
 export default function Drawing({
@@ -67,13 +83,11 @@ export default function Drawing({
           />
         ))}
       </Svg>
-      {shapes
-        .filter(({ name }) => name)
-        .map(({ id, x, y, look, name }) => (
-          <View key={id} style={[styles.label, { left: x, top: y }]}>
-            <PlaceLabel look={look} name={name} />
-          </View>
-        ))}
+      {legibleLabels(shapes).map(({ id, x, y, look, name }) => (
+        <View key={id} style={[styles.label, { left: x, top: y }]}>
+          <PlaceLabel look={look} name={name} />
+        </View>
+      ))}
       {here ? (
         <View style={[styles.position, { left: here.x, top: here.y }]}>
           <PositionDot />

@@ -37,6 +37,7 @@ export default function ActivityLog({ navigation }) {
     <SectionList
       sections={groupByDay(events, words)}
       initialNumToRender={16}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.list, { paddingBottom: bottom + 16 }]}
       renderSectionHeader={({ section }) => (
