@@ -34,7 +34,7 @@ export const SAMPLE_RECORDS = {
     {
       name: "Work",
       preset: "office",
-      lat: 48.1378,
+      lat: 48.1371,
       lng: 11.5748,
       ssids: ["WorkNet"],
     },

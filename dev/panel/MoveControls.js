@@ -28,27 +28,35 @@ const WIFI_STATES = {
 };
 const TRAIN_MPS = 20;
 
+// The next poll is brought forward, and enough time passes to confirm an exit.
+function move(phone, place) {
+  phone.setPosition(place);
+  phone.state.lastFixAt = null;
+  return phone.wait(20 * SECOND);
+}
+
 function useWorld(monitor) {
   const [world, setWorld] = useState(EMPTY_WORLD);
-  useEffect(
-    () => monitor.subscribe(() => monitor.read(worldRepo.load).then(setWorld)),
-    [monitor],
-  );
+  useEffect(() => {
+    const load = () => monitor.read(worldRepo.load).then(setWorld);
+    load();
+    return monitor.subscribe(load);
+  }, [monitor]);
   return world;
 }
 
 export default function MoveControls({ phone, act, monitor }) {
   const { zones, alarms } = useWorld(monitor);
   const { position, wifi, online } = phone.state;
-  const goTo = (place) => act(() => phone.goTo(place));
+  const goTo = (place) => act(() => move(phone, place));
   const walk = (offset) =>
     act(() =>
-      phone.goTo(fromOffset(phone.state.position ?? START_POSITION, offset)),
+      move(phone, fromOffset(phone.state.position ?? START_POSITION, offset)),
     );
 
   return (
     <>
-      <Group title="Move (a move takes 80 seconds)">
+      <Group title="Move (a move takes 20 seconds)">
         {zones.map((zone) => (
           <Key
             key={zone.id}
@@ -56,13 +64,14 @@ export default function MoveControls({ phone, act, monitor }) {
             onPress={() => goTo(zone)}
           />
         ))}
-        {alarms.map((alarm) => (
-          <Key
-            key={alarm.id}
-            label={`Ride to ${alarm.label}`}
-            onPress={() => act(() => phone.rideTo(alarm, TRAIN_MPS))}
-          />
-        ))}
+        {position &&
+          alarms.map((alarm) => (
+            <Key
+              key={alarm.id}
+              label={`Ride to ${alarm.label}`}
+              onPress={() => act(() => phone.rideTo(alarm, TRAIN_MPS))}
+            />
+          ))}
         {Object.entries(WALKS).map(([label, offset]) => (
           <Key key={label} label={label} onPress={() => walk(offset)} />
         ))}

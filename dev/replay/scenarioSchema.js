@@ -56,17 +56,26 @@ export const traceRowSchema = object({ t: { type: "number" }, ...position }, [
 ]);
 
 // Only the names. The editors' own rules check the values when they are saved.
-function someFieldsOf(schema, ...storedFields) {
-  const fields = [...Object.keys(schema.properties), "id", ...storedFields];
-  return object(Object.fromEntries(fields.map((field) => [field, true])));
+function someFieldsOf(schema, storedFields) {
+  const edited = Object.keys(schema.properties).map((field) => [field, true]);
+  return object({ ...Object.fromEntries(edited), id: text, ...storedFields });
 }
 
 export const scenarioSchema = object(
   {
-    zones: list(someFieldsOf(zoneSchema, "createdAt"), { maxItems: MAX_ZONES }),
-    alarms: list(someFieldsOf(alarmSchema, "state", "armedAt", "firedAt"), {
-      maxItems: MAX_ALARMS,
+    zones: list(someFieldsOf(zoneSchema, { createdAt: true }), {
+      maxItems: MAX_ZONES,
     }),
+    alarms: list(
+      someFieldsOf(alarmSchema, {
+        state: { enum: ["armed", "disarmed"] },
+        armedAt: true,
+        firedAt: true,
+      }),
+      {
+        maxItems: MAX_ALARMS,
+      },
+    ),
     vips: list({
       ...object({ displayName: text, numbers: list(text) }, [
         "displayName",

@@ -35,13 +35,10 @@ export default function userOf(page) {
     toggleSheet,
     phoneShows: (text) => panel.getByText(text).first().waitFor(),
 
-    async onPhone(name, group) {
+    async onPhone(name) {
       const isSheetClosed = !(await panel.isVisible());
       if (isSheetClosed) await toggleSheet();
-      await control(
-        group ? panel.getByRole("group", { name: group }) : panel,
-        name,
-      ).click();
+      await control(panel, name).click();
       if (isSheetClosed) await toggleSheet();
     },
 
