@@ -20,7 +20,9 @@ export default function Failure({ kind = "screen", error, resetError }) {
           title={t(`failure.${kind}.title`)}
           text={t(`failure.${kind}.text`)}
         >
-          <Hint selectable>{error.message}</Hint>
+          <Hint selectable style={styles.cause}>
+            {error.message}
+          </Hint>
         </Hero>
       </Page>
     </SafeAreaView>
@@ -28,5 +30,6 @@ export default function Failure({ kind = "screen", error, resetError }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  cause: { textAlign: "center" },
   screen: { flex: 1, backgroundColor: colors.appBar },
 }));
