@@ -1,9 +1,9 @@
-import { FormProvider, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 
 import Card from "~/components/Card";
 import Choices from "~/components/Choices";
+import EditorPage from "~/containers/EditorPage";
 import FormControl from "~/containers/FormControl";
-import FormPage from "~/containers/FormPage";
 import FormText from "~/containers/FormText";
 import PlaceFields from "~/containers/PlaceFields";
 import useCheckedForm from "~/hooks/useCheckedForm";
@@ -25,51 +25,43 @@ function startingValues(original, place) {
 
 export default function ZoneEditor() {
   const { t } = useWords();
-  const { zones, save, remove } = useZones();
-  const { id, original, place, others } = useEditedRecord(zones);
+  const store = useZones();
+  const { id, original, place, others } = useEditedRecord(store.zones);
   const form = useCheckedForm("zone", startingValues(original, place), others);
   const kind = useWatch({ control: form.control, name: "kind" });
 
-  const deletion = original && {
-    label: t("zoneEditor.delete"),
-    title: t("form.deleteTitle", { name: original.name }),
-    text: t("zoneEditor.deleteText"),
-    onConfirm: () => remove(id),
-  };
-
   return (
-    <FormProvider {...form}>
-      <FormPage
-        submitLabel={t("common.save")}
-        onSubmit={(values) => save({ id, ...values })}
-        deletion={deletion}
-        doneTab="Zones"
-      >
-        <Card>
-          <FormText name="name" label={t("zoneEditor.name")} />
-          <FormControl
-            as={Choices}
-            name="kind"
-            label={t("zoneEditor.type")}
-            options={[
-              {
-                value: "sound",
-                label: t("zoneEditor.sound"),
-                icon: "volume-high",
-              },
-              {
-                value: "saveme",
-                label: t("zoneEditor.saveMe"),
-                look: "saveme",
-              },
-            ]}
-          />
-        </Card>
-        {kind === "sound" ? <SoundFields /> : <SaveMeFields />}
-        <PlaceFields purpose="zone" />
-        <WifiFields />
-        <MoreOptions kind={kind} />
-      </FormPage>
-    </FormProvider>
+    <EditorPage
+      purpose="zone"
+      form={form}
+      id={id}
+      savedName={original?.name}
+      store={store}
+    >
+      <Card>
+        <FormText name="name" label={t("zoneEditor.name")} />
+        <FormControl
+          as={Choices}
+          name="kind"
+          label={t("zoneEditor.type")}
+          options={[
+            {
+              value: "sound",
+              label: t("zoneEditor.sound"),
+              icon: "volume-high",
+            },
+            {
+              value: "saveme",
+              label: t("zoneEditor.saveMe"),
+              look: "saveme",
+            },
+          ]}
+        />
+      </Card>
+      {kind === "sound" ? <SoundFields /> : <SaveMeFields />}
+      <PlaceFields purpose="zone" />
+      <WifiFields />
+      <MoreOptions kind={kind} />
+    </EditorPage>
   );
 }
