@@ -1,7 +1,10 @@
 import { NativeModules, ReactNativeVersion } from "react-native";
 
-jest.mock("react-native-worklets", () =>
-  require("react-native-worklets/lib/module/mock"),
+// Reanimated only moves the swiped row, and is slow to compile. A journey in e2e swipes for real.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock(
+  "react-native-gesture-handler/ReanimatedSwipeable",
+  () => "Swipeable",
 );
 jest.mock(
   "react-native-safe-area-context",
