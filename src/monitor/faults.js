@@ -30,6 +30,7 @@ export default function createFaults(clock) {
     attempt,
     record,
     list: () => [...failing],
-    takeEvents: () => unlogged.splice(0),
+    unlogged: () => [...unlogged],
+    markLogged: (count) => unlogged.splice(0, count),
   };
 }

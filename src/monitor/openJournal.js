@@ -7,7 +7,8 @@ export default async function openJournal({ db, device, faults }) {
   const journal = {
     world: saved,
     async save() {
-      const events = [...journal.world.events, ...faults.takeEvents()];
+      const faultEvents = faults.unlogged();
+      const events = [...journal.world.events, ...faultEvents];
       if (journal.world === saved && events.length === 0) return;
 
       await worldRepo.save(
@@ -16,6 +17,7 @@ export default async function openJournal({ db, device, faults }) {
         { ...journal.world, events },
         device.clock.now(),
       );
+      faults.markLogged(faultEvents.length);
       saved = { ...journal.world, events: [] };
       journal.world = saved;
     },

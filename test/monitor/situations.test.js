@@ -205,3 +205,17 @@ test("a disk that fills halfway through a wake does not lose the Save Me call", 
 
   expect(phone.playing.sound).toBe("ringtone");
 });
+
+test("a failure is still logged if the save that carried it fails", async () => {
+  const { phone, db, log } = await startApp({ zones: [work] });
+  jest
+    .spyOn(phone.device.battery, "read")
+    .mockRejectedValueOnce(new Error("No battery service"));
+  jest
+    .spyOn(db, "withTransactionAsync")
+    .mockRejectedValueOnce(new Error("disk is full"));
+
+  await phone.goTo(street);
+
+  expect(await log()).toContain("Could not read the battery");
+});
