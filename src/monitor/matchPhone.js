@@ -1,4 +1,4 @@
-import { canTakeFixes } from "~/rules/access";
+import { canTakeFixesInBackground } from "~/rules/access";
 import { comingAlert } from "~/rules/alert";
 import { nextCheckAt } from "~/rules/deadlines";
 import { geofencesFor } from "~/rules/geofences";
@@ -16,8 +16,7 @@ async function matchService(wake) {
   const { device, journal, facts, words } = wake;
   if (!facts.runsOwnService) return;
 
-  const usesLocation =
-    canTakeFixes(facts.access) && facts.access.backgroundLocation;
+  const usesLocation = canTakeFixesInBackground(facts.access);
   const status = needsService(journal.world)
     ? { ...statusNotification(journal.world, words), usesLocation }
     : null;

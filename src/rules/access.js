@@ -9,3 +9,7 @@ export function blindCause(access) {
 export function canTakeFixes(access) {
   return access.location && access.locationOn && access.playServices;
 }
+
+export function canTakeFixesInBackground(access) {
+  return canTakeFixes(access) && access.backgroundLocation;
+}

@@ -65,12 +65,8 @@ export function nextRing(alarm, { fix, legs, ride }) {
 
 // What `nextRing` needs to know, worked out once for all alarms.
 export function travelOf(world, now) {
-  const { track } = world;
-  return {
-    fix: freshFix(world, now),
-    legs: legsOf(track),
-    ride: rideOf(track),
-  };
+  const legs = legsOf(world.track);
+  return { fix: freshFix(world, now), legs, ride: rideOf(legs) };
 }
 
 export function isOnFinalApproach(alarms, world, now) {

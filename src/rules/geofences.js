@@ -1,4 +1,4 @@
-import { canTakeFixes } from "./access";
+import { canTakeFixesInBackground } from "./access";
 import { liveAlarms } from "./alarms";
 import { distanceM } from "./geo";
 
@@ -8,7 +8,7 @@ const MIN_GEOFENCE_M = 150;
 // The circles for the system to watch as a backup: armed alarms first, then
 // the nearest zones.
 export function geofencesFor(world, { access, geofenceLimit }) {
-  if (!canTakeFixes(access) || !access.backgroundLocation) return [];
+  if (!canTakeFixesInBackground(access)) return [];
 
   const { latestFix } = world;
   const nearestZones = world.zones

@@ -17,19 +17,18 @@ export function legsOf(track) {
   return track.slice(1).map((to, index) => legBetween(track[index], to));
 }
 
-// The ride that a track shows, or null if it shows none.
-export function rideOf(track) {
-  const legs = legsOf(track).filter(isRiding);
+// The ride that a track's legs show, or null if they show none.
+export function rideOf(allLegs) {
+  const legs = allLegs.filter(isRiding);
   if (legs.length < MIN_RIDING_LEGS) return null;
-  const whole = legBetween(legs[0].from, track.at(-1));
+  const whole = legBetween(legs[0].from, allLegs.at(-1).to);
   if (whole.metres < MIN_RIDE_M) return null;
 
   const speeds = legs
     .map((leg) => leg.metres / leg.seconds)
     .sort((a, b) => a - b);
   const isSteady =
-    legs.length === track.length - 1 &&
-    speeds[0] >= speeds.at(-1) * STEADY_SHARE;
+    legs.length === allLegs.length && speeds[0] >= speeds.at(-1) * STEADY_SHARE;
   return {
     whole,
     isExpress: isSteady && whole.seconds * SECOND >= NONSTOP_RUN,
