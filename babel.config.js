@@ -1,8 +1,5 @@
-const path = require("path");
-
 module.exports = {
   presets: ["babel-preset-expo"],
-  plugins: [
-    ["module-resolver", { alias: { "~": path.join(__dirname, "src") } }],
-  ],
+  // An absolute alias would be compiled into Metro's cache, which checkouts share.
+  plugins: [["module-resolver", { cwd: __dirname, alias: { "~": "./src" } }]],
 };
