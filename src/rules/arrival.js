@@ -27,9 +27,11 @@ export function isAtStop(alarm, fix) {
   return fix !== null && fix.accuracy <= RING_FIX_M && contains(alarm, fix);
 }
 
+// A halt's two ends do not show the way that was walked between them.
 function crossingLeg(alarm, legs) {
   return legs.find(
     ({ from, to }) =>
+      !to.endsHalt &&
       from.takenAt >= alarm.armedAt &&
       nearestPassM(alarm, from, to) <= alarm.radiusM,
   );

@@ -7,6 +7,8 @@ const TRACK_LENGTH = 12;
 const TOP_SPEED_MPS = 120;
 // Slower than this is walking, or waiting at a stop.
 const RIDING_MPS = 2;
+// Further than anyone walks between two polls.
+const STEP_M = 200;
 // Longer than a train waits at a platform: the ride is over.
 const LONGEST_HALT = 10 * MINUTE;
 // A phone may hand out one position again for this long while it finds the next.
@@ -27,6 +29,12 @@ export function canReach(from, to) {
   return metres - errorM <= TOP_SPEED_MPS * seconds;
 }
 
+// Waiting or walking, with the phone in view all along.
+function isHalt(leg) {
+  const wasFollowed = leg.to.endsHalt || leg.metres - leg.errorM <= STEP_M;
+  return wasFollowed && !isRiding(leg);
+}
+
 // Adds a good fix. A halt keeps only its first and last fix, so that waiting at
 // a station does not push out the ride that led there.
 export function extendTrack(track, fix) {
@@ -39,9 +47,12 @@ export function extendTrack(track, fix) {
 
   const legBefore = legBetween(track.at(-2), leg.from);
   const both = legBetween(legBefore.from, fix);
-  const isHalted = !isRiding(legBefore) && !isRiding(leg);
+  if (isHalt(legBefore) && isHalt(leg)) {
+    const isRideOver = both.seconds * SECOND > LONGEST_HALT;
+    const kept = isRideOver ? [both.from] : track.slice(0, -1);
+    return [...kept, { ...fix, endsHalt: true }];
+  }
   const wasStray = both.metres < legBefore.metres / 2;
-  if (isHalted && both.seconds * SECOND > LONGEST_HALT) return [both.from, fix];
-  if (isHalted || wasStray) return [...track.slice(0, -1), fix];
+  if (wasStray) return [...track.slice(0, -1), fix];
   return [...track, fix].slice(-TRACK_LENGTH);
 }

@@ -74,7 +74,44 @@ describe("on a fast train", () => {
   });
 });
 
+describe("on a walk around the stop, outside its circle", () => {
+  const WALKING_MPS = 1.4;
+
+  async function walkAroundStop() {
+    const app = await startRideAt(before(900));
+    await app.phone.rideTo(fromOffset(stop, { east: 900 }), WALKING_MPS);
+    await app.phone.rideTo(past(900), WALKING_MPS);
+    return app;
+  }
+
+  test("it does not ring as if the circle had been crossed", async () => {
+    const { phone, log } = await walkAroundStop();
+
+    await phone.wait(MINUTE);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("half an hour takes under two fixes a minute", async () => {
+    const { phone } = await walkAroundStop();
+
+    expect(phone.counts.fixes).toBeLessThan(60);
+  });
+});
+
 describe("when the signal ends", () => {
+  test("and returns an hour later beyond the stop, it rings", async () => {
+    const { phone } = await startRideAt(before(1500));
+    await phone.wait(5 * MINUTE);
+    phone.setPosition(null);
+    await phone.wait(HOUR);
+
+    phone.setPosition(past(1500));
+    await phone.rideTo(past(1600), 1);
+
+    expect(phone.state.alert.body).toMatch(/may have just passed/);
+  });
+
   test("4 km out at 15 m/s, it rings before arrival and says that it is an estimate", async () => {
     const { phone } = await startRideAt(before(12000));
     await phone.rideTo(before(4000), 15);
