@@ -1,6 +1,12 @@
 import { freshFix, isGood } from "./fixes";
 import { contains, distanceM, nearestPassM } from "./geo";
-import { closingMps, expectedArrival, legsOf, rideOf } from "./journey";
+import {
+  closingMps,
+  expectedArrival,
+  legsOf,
+  rideOf,
+  vagueLegOf,
+} from "./journey";
 import { MINUTE, SECOND } from "./time";
 import { isRiding } from "./track";
 
@@ -42,33 +48,48 @@ function isAboutToArrive(alarm, { lastLeg, lastFix }) {
   return lastLeg.to === lastFix && distanceM(lastFix, alarm) <= reachM;
 }
 
+// A mast may stand well short of the stop that it serves.
+function mayBeAboutToArrive(alarm, leg) {
+  const { to: fix, seconds } = leg;
+  const speed = closingMps(leg, alarm);
+  if (speed <= 0 || fix.accuracy > RING_FIX_M) return false;
+  // A hop from one mast to the next is too brief to give a pace.
+  const reachM = seconds * SECOND < WARNING ? 0 : (speed * WARNING) / SECOND;
+  return (
+    distanceM(fix, alarm) - fix.accuracy <= Math.max(alarm.radiusM, reachM)
+  );
+}
+
 function ringOn(fix, reason, isInDoubt) {
   return { at: fix.takenAt + (isInDoubt ? DOUBT : 0), reason, isInDoubt };
 }
 
 // When an armed alarm rings if no further fix comes, and why.
-export function nextRing(alarm, { fix, legs, ride }) {
+export function nextRing(alarm, { fix, legs, ride, vagueLeg }) {
   if (isAtStop(alarm, fix)) return ringOn(fix, "inside", fix.isSuspect);
   if (!alarm.ringEarly) return NEVER;
 
   const crossing = crossingLeg(alarm, legs);
   if (crossing) return ringOn(crossing.to, "crossed", !ride);
-  if (!ride) return NEVER;
-  if (isAboutToArrive(alarm, ride)) {
+  if (ride && isAboutToArrive(alarm, ride)) {
     return ringOn(ride.lastFix, "closing", false);
   }
 
-  const at = Math.max(
-    expectedArrival(ride, alarm) - WARNING,
-    ride.lastFix.takenAt + SIGNAL_LOST,
-  );
-  return { at, reason: "signalLost" };
+  const warnAt = expectedArrival(ride, alarm) - WARNING;
+  if (warnAt < Infinity) {
+    const at = Math.max(warnAt, ride.lastFix.takenAt + SIGNAL_LOST);
+    return { at, reason: "signalLost" };
+  }
+  return vagueLeg && mayBeAboutToArrive(alarm, vagueLeg)
+    ? ringOn(fix, "weakSignal", fix.isSuspect)
+    : NEVER;
 }
 
 // What `nextRing` needs to know, worked out once for all alarms.
 export function travelOf(world, now) {
   const legs = legsOf(world.track);
-  return { fix: freshFix(world, now), legs, ride: rideOf(legs) };
+  const fix = freshFix(world, now);
+  return { fix, legs, ride: rideOf(legs), vagueLeg: vagueLegOf(world, fix) };
 }
 
 export function isOnFinalApproach(alarms, world, now) {

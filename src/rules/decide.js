@@ -1,7 +1,7 @@
 import { liveAlarms, updateAlarms } from "./alarms";
 import { updateCalls } from "./calls";
 import { runCommand } from "./commands";
-import { acceptFix, forgetFixes } from "./fixes";
+import { acceptFix, forgetFixes, forgetRide } from "./fixes";
 import { wantsFix } from "./fixRequests";
 import { updateHealth } from "./health";
 import { updateActiveZones } from "./hours";
@@ -13,7 +13,7 @@ import { updateTrialAlarm } from "./trialAlarm";
 
 function keepOnlyNeededFixes(world) {
   if (!isWatching(world)) return forgetFixes(world);
-  return liveAlarms(world).length > 0 ? world : { ...world, track: [] };
+  return liveAlarms(world).length > 0 ? world : forgetRide(world);
 }
 
 // In order: each rule sees what the ones above it decided.

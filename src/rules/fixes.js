@@ -50,9 +50,15 @@ export function acceptFix(world, reported, now) {
     ...world,
     latestFix: { ...fix, isSuspect: hasJumped || isSurprising(fix, latestFix) },
     track: joinsTrack ? extendTrack(track, fix) : track,
+    vagueStart:
+      joinsTrack || track.length > 0 ? null : (world.vagueStart ?? fix),
   };
 }
 
+export function forgetRide(world) {
+  return { ...world, track: [], vagueStart: null };
+}
+
 export function forgetFixes(world) {
-  return { ...world, latestFix: null, track: [], fixAskedAt: null };
+  return { ...forgetRide(world), latestFix: null, fixAskedAt: null };
 }

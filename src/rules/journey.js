@@ -1,3 +1,4 @@
+import { isGood } from "./fixes";
 import { distanceM } from "./geo";
 import { MINUTE, SECOND } from "./time";
 import { isRiding, legBetween } from "./track";
@@ -12,6 +13,8 @@ const NONSTOP_RUN = 5 * MINUTE;
 const ADDED_BY_STOPS = 1 / 3;
 // A leg with a stop in it falls below this share of the fastest.
 const STEADY_SHARE = 0.75;
+// A vague fix can be out by twice its stated error.
+const VAGUE_ERRORS = 2;
 
 export function legsOf(track) {
   return track.slice(1).map((to, index) => legBetween(track[index], to));
@@ -36,6 +39,14 @@ export function rideOf(allLegs) {
     lastLeg: legs.at(-1),
     paceMps: speeds[Math.floor(speeds.length / 2)],
   };
+}
+
+// The way from the last good fix to a vague one, or null if the phone may not have moved.
+export function vagueLegOf({ track, vagueStart }, fix) {
+  const from = track.at(-1) ?? vagueStart;
+  if (!from || !fix || isGood(fix)) return null;
+  const leg = legBetween(from, fix);
+  return leg.metres > leg.errorM * VAGUE_ERRORS ? leg : null;
 }
 
 // How fast a leg neared a place. Negative when it led away.

@@ -8,6 +8,8 @@ export const EMPTY_WORLD = {
   latestFix: null,
   // The last few good fixes, kept only while an alarm is armed.
   track: [],
+  // Where a ride began, for as long as it has had no good fix.
+  vagueStart: null,
   fixAskedAt: null,
   sound: null,
   pause: null,

@@ -239,6 +239,73 @@ describe("with bad fixes", () => {
   });
 });
 
+describe("with only masts to go by", () => {
+  const mast = (metres) => ({ ...before(metres), accuracy: 800 });
+
+  // A minute near each mast, given by its distance before the stop.
+  async function ridePastMasts([first, ...others], alarm) {
+    const app = await startRideAt(mast(first), alarm);
+    for (const metres of [first, ...others]) {
+      app.phone.setPosition(mast(metres));
+      await app.phone.wait(MINUTE);
+    }
+    return app;
+  }
+
+  test("it rings as an estimate, although no mast is inside the radius", async () => {
+    const { phone } = await ridePastMasts([5000, 4000, 3000, 2000, 1000]);
+
+    expect(phone.state.alert.body).toMatch(/estimate: the signal is weak/);
+  });
+
+  test("a fast ride rings further out", async () => {
+    const { phone } = await ridePastMasts([11000, 9000, 7000, 5000, 3000]);
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test.each([
+    ["while the stop is minutes away", [9000, 8000, 7000, 6000, 5000, 4000]],
+    ["between neighbouring masts", [2500, 1000, 2500, 1000]],
+    ["on a ride away from the stop", [1000, 3000, 5000, 7000]],
+  ])("it does not ring %s", async (_, masts) => {
+    const { log } = await ridePastMasts(masts);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("with early ringing off, it waits for a mast inside the radius", async () => {
+    const { log } = await ridePastMasts([5000, 4000, 3000, 2000, 1000], {
+      ...stop,
+      ringEarly: false,
+    });
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
+  test("it rings after a first ride, above ground, that led away", async () => {
+    const { phone } = await startRideAt(before(3000));
+    await phone.rideTo(before(5000), 10);
+
+    await phone.goTo(mast(3000));
+    await phone.goTo(mast(1000));
+
+    expect(phone.playing).not.toBeNull();
+  });
+
+  test("the ride's first position is forgotten on disarming", async () => {
+    const { phone, command, saved } = await startRideAt(mast(9000), stop, {
+      zones: [work],
+    });
+    await phone.wait(MINUTE);
+    expect((await saved()).vagueStart).toMatchObject(mast(9000));
+
+    await command("disarmAlarm", stop.id);
+
+    expect((await saved()).vagueStart).toBeNull();
+  });
+});
+
 describe("polling", () => {
   test("is fast and precise on the final approach", async () => {
     const { phone } = await startRideAt(before(20000));
