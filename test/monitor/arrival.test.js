@@ -260,6 +260,27 @@ describe("with only masts to go by", () => {
     expect(await log()).toEqual(["Armed My stop"]);
   });
 
+  test.each([
+    ["one quick hop, far out", before(10000), mast(8000)],
+    [
+      "a fix that only names the town",
+      before(20000),
+      { ...before(3000), accuracy: 3000 },
+    ],
+    [
+      "a mast by the stop that is no nearer than the phone was",
+      before(600),
+      { ...past(700), accuracy: 250 },
+    ],
+  ])("it does not ring on %s", async (_, start, vagueFix) => {
+    const { phone, log } = await startRideAt(start);
+    await phone.wait(10 * SECOND);
+
+    await phone.goTo(vagueFix);
+
+    expect(await log()).toEqual(["Armed My stop"]);
+  });
+
   test("with early ringing off, it waits for a mast inside the radius", async () => {
     const { log } = await ridePastMasts([5000, 4000, 3000, 2000, 1000], {
       ...stop,
